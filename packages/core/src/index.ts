@@ -1,0 +1,22 @@
+export * from "./rules/booking-states";
+export * from "./rules/price";
+export * from "./rules/refund";
+export * from "./rules/slots";
+export * from "./rules/time";
+
+export * from "./text/contact";
+export * from "./text/labels";
+export * from "./text/typed";
+
+export * from "./api/auth";
+export * from "./api/bookings";
+export * from "./api/courts";
+export * from "./api/endpoint";
+export * as field from "./api/fields";
+export * from "./api/images";
+export * from "./api/links";
+export * from "./api/notifications";
+export * from "./api/payments";
+export * from "./api/server";
+export * from "./api/socket";
+export * from "./api/venues";

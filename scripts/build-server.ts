@@ -1,0 +1,16 @@
+import { build } from "esbuild";
+import manifest from "../package.json";
+import { inRepo } from "./commands";
+
+/** One file with core inlined. The root package's dependencies stay imports. */
+export async function buildServer() {
+  await build({
+    entryPoints: { futsal: inRepo("apps/server/src/cli/main.ts") },
+    outdir: inRepo("dist"),
+    bundle: true,
+    platform: "node",
+    format: "esm",
+    target: "node20",
+    external: Object.keys(manifest.dependencies),
+  });
+}

@@ -42,7 +42,8 @@ export const newCourt = courtFields.superRefine((fields, context) => {
   const missing = PEAK_FIELDS.filter((name) => !fields[name]);
   if (missing.length === PEAK_FIELDS.length) return;
   for (const name of missing) refuse(name, "A peak needs its price, its start and its end");
-  if (fields.peak_start && fields.peak_start === fields.peak_end) {
+  const { peak_start: start, peak_end: end } = fields;
+  if (start && (start === end || (start === "24:00" && end === "00:00"))) {
     refuse("peak_end", "The peak cannot end when it starts");
   }
 });

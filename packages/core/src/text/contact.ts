@@ -5,14 +5,22 @@ import { tidyTyped } from "./typed";
 export const CHANNELS = ["sms", "email"] as const;
 export type Channel = (typeof CHANNELS)[number];
 
-const parsePhone = (typed: string) =>
-  parsePhoneNumberFromString(tidyTyped(typed), { defaultCountry: "NP", extract: false });
+// The mobile metadata knows no landlines.
+const NEPALI_LANDLINE = /^\+977[1-9]\d{7}$/;
 
-/** Any number that could be dialled, landlines included, in E.164. */
+// The parser stops at a bracket before the plus sign, as in (+977).
+const parsePhone = (typed: string) =>
+  parsePhoneNumberFromString(tidyTyped(typed).replace(/[()]/g, ""), {
+    defaultCountry: "NP",
+    extract: false,
+  });
+
+/** A mobile of any country or a Nepali landline, in E.164. */
 export function readPhone(typed: string): string | undefined {
   const phone = parsePhone(typed);
-  // The mobile metadata knows no landline lengths, and Nepal's landlines have eight digits.
-  return phone && phone.nationalNumber.length >= 8 ? phone.number : undefined;
+  return phone && (phone.isValid() || NEPALI_LANDLINE.test(phone.number))
+    ? phone.number
+    : undefined;
 }
 
 /** The one spelling of a Nepali mobile or an e-mail address, so that one person is one account. */

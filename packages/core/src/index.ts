@@ -17,6 +17,7 @@ export * from "./api/images";
 export * from "./api/links";
 export * from "./api/notifications";
 export * from "./api/payments";
+export * from "./api/search";
 export * from "./api/server";
 export * from "./api/socket";
 export * from "./api/venues";

@@ -1,0 +1,6 @@
+import { marketplace } from "./0001-marketplace";
+
+/** Run in the order of their names. A released migration is never edited; add one instead. */
+export const MIGRATIONS: Record<string, string> = {
+  "0001-marketplace": marketplace,
+};

@@ -1,0 +1,22 @@
+import type { Instant, ServerInfo } from "@futsal/core";
+import type { Insertable, Selectable, Updateable } from "kysely";
+import type { MarketplaceTables } from "./marketplace";
+import type { PeopleTables } from "./people";
+
+type PlatformTables = {
+  installation: { id: number; mode: ServerInfo["mode"] };
+  counters: { key: string; uses: number; resets_at: Instant };
+  request_keys: {
+    user_id: string;
+    key: string;
+    fingerprint: string;
+    result_id: string;
+    created_at: Instant;
+  };
+};
+
+export type Tables = PlatformTables & PeopleTables & MarketplaceTables;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;
+export type RowChange<Table extends keyof Tables> = Updateable<Tables[Table]>;

@@ -1,0 +1,38 @@
+import type { Instant } from "@futsal/core";
+import type { Platform } from "../feature";
+import { type Announcement, publish } from "../socket/announcements";
+import type { Db } from "./database";
+
+export type Tx = {
+  /** Inside a transaction, query through this alone: the embedded engine has one connection. */
+  db: Db;
+  now: Instant;
+  /** Tells the open sockets of every process, if and when the transaction commits. */
+  announce(announcement: Announcement): void;
+  /** For calls over the network, which must hold no lock. A failure is logged, and undoes nothing. */
+  afterCommit(task: () => Promise<void>): void;
+};
+
+export async function transact<Result>(
+  { db, clock, log }: Platform,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  const announcements: Announcement[] = [];
+  const tasks: (() => Promise<void>)[] = [];
+
+  const result = await db.transaction().execute(async (transaction) => {
+    const outcome = await work({
+      db: transaction,
+      now: clock.now(),
+      announce: (announcement) => announcements.push(announcement),
+      afterCommit: (task) => tasks.push(task),
+    });
+    await publish(transaction, announcements);
+    return outcome;
+  });
+
+  await Promise.all(
+    tasks.map((task) => task().catch((err) => log.error({ err }, "a task after a commit failed"))),
+  );
+  return result;
+}

@@ -1,0 +1,30 @@
+import staticFiles from "@fastify/static";
+import type { FastifyInstance } from "fastify";
+import { notFound } from "../refusal";
+
+// The export puts a hash of the content in these files' names.
+const HASHED_FILE = /[\\/](_expo|assets)[\\/]/;
+const NOT_A_SCREEN = /^\/(api|_expo|assets)\//;
+
+/** Serves the app's web build, if there is one. It is a single page, whatever the screen's path. */
+export async function serveWebApp(server: FastifyInstance, root: string | undefined) {
+  if (root) {
+    await server.register(staticFiles, {
+      root,
+      preCompressed: true,
+      wildcard: false,
+      cacheControl: false,
+      setHeaders: (reply, path) =>
+        reply.setHeader(
+          "cache-control",
+          HASHED_FILE.test(path.slice(root.length)) ? "max-age=31536000, immutable" : "no-cache",
+        ),
+    });
+  }
+
+  server.setNotFoundHandler((request, reply) => {
+    if (!root || request.method !== "GET" || NOT_A_SCREEN.test(request.url))
+      throw notFound("Route");
+    return reply.sendFile("index.html");
+  });
+}

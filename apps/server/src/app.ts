@@ -1,0 +1,75 @@
+import { serverApi, type ServerInfo } from "@futsal/core";
+import type { Logger } from "pino";
+import { authFeature, type CodeSender, identify } from "./auth";
+import { notificationsFeature, type PushSender } from "./notifications";
+import type { PaymentGateway } from "./payments";
+import { type Feature, type Platform, route } from "./platform";
+import type { Clock } from "./platform/clock";
+import type { Database } from "./platform/database/database";
+import { claimForMode, migrate, readInstallation } from "./platform/database/migrate";
+import { assemble } from "./platform/assemble";
+
+export type Dependencies = {
+  mode: ServerInfo["mode"];
+  database: Database;
+  clock: Clock;
+  log: Logger;
+  codeSender: CodeSender;
+  pushSender: PushSender;
+  /** Without one, nothing can be paid in the app. */
+  gateway?: PaymentGateway;
+  /** The gateway moves no real money, and the app says so. */
+  testPayments?: boolean;
+  sampleAccounts?: ServerInfo["sample_accounts"];
+  rateLimits?: boolean;
+  codesPerDay?: number;
+  /** The folder of the app's web build. */
+  webRoot?: string;
+};
+
+function infoOf(dependencies: Dependencies): ServerInfo {
+  const { mode, codeSender, gateway, testPayments, sampleAccounts = [] } = dependencies;
+  return {
+    mode,
+    sign_in_channels: [...codeSender.channels],
+    in_app_payment: !gateway ? "none" : testPayments ? "test" : "real",
+    sample_accounts: sampleAccounts,
+  };
+}
+
+function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
+  const { codeSender, pushSender, gateway, codesPerDay = 5000 } = dependencies;
+  const info = infoOf(dependencies);
+  const context = { ...platform, pushSender, gateway };
+
+  return [
+    {
+      routes: [
+        route(serverApi.health, () => readInstallation(platform.db)),
+        route(serverApi.info, async () => info),
+      ],
+    },
+    authFeature({
+      ...platform,
+      codeSender,
+      codesPerDay,
+      revealCodes: info.mode === "demo",
+      uncappedContacts: info.sample_accounts.map(({ contact }) => contact),
+    }),
+    notificationsFeature(context),
+  ];
+}
+
+/** Builds the server on a migrated database. The caller listens, sweeps and closes the database. */
+export async function createApp(dependencies: Dependencies) {
+  const { mode, database, clock, log, rateLimits = true, webRoot } = dependencies;
+  const { db } = database;
+  await migrate(db);
+  await claimForMode(db, mode);
+
+  const platform = { db, clock, log, rateLimits };
+  return assemble(platform, database, featuresOf(platform, dependencies), {
+    identify: (token) => identify(db, token),
+    webRoot,
+  });
+}

@@ -1,0 +1,15 @@
+import type { Feature } from "../platform";
+import { forgetOldCodes } from "./codes";
+import type { AuthContext } from "./context";
+import { authRoutes } from "./routes";
+
+export { CODE_LIFE_MINUTES } from "./codes";
+export type { CodeSender } from "./context";
+export { blockedEitherWay, getPresentUser } from "./people";
+export { changeUser } from "./queries";
+export { identify, signOutEverywhere } from "./sessions";
+
+export const authFeature = (auth: AuthContext): Feature => ({
+  routes: authRoutes(auth),
+  chores: [() => forgetOldCodes(auth)],
+});

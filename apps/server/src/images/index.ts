@@ -1,0 +1,1 @@
+export { keepImages, releaseImages } from "./usage";

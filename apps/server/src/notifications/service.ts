@@ -1,0 +1,42 @@
+import { type NotificationKind, type NotificationPayload, plusMinutes } from "@futsal/core";
+import { forEachDue, newId, type Platform, type Row, type Tx } from "../platform";
+import type { PushSender } from "./push";
+import { claimUnsentPush, insertUnlessMuted, markPushed } from "./queries";
+
+export type NotificationsContext = Platform & { pushSender: PushSender };
+
+type Notice = {
+  to: string;
+  /** Whoever the payload names or quotes, so that it goes when their account does. */
+  about?: string | null;
+  kind: NotificationKind;
+  payload: NotificationPayload;
+};
+
+/** Never awaited: a slow or failing push service must not hold up a booking. */
+async function push({ pushSender, log }: NotificationsContext, row: Row<"notifications">) {
+  try {
+    await pushSender.send(row.user_id, row.kind, row.payload);
+  } catch (err) {
+    log.warn({ err, kind: row.kind }, "a push could not be sent");
+  }
+}
+
+export async function notify(context: NotificationsContext, tx: Tx, notice: Notice) {
+  const { to, about = null, kind, payload } = notice;
+  const row = { id: newId(), user_id: to, actor_id: about, kind, payload, created_at: tx.now };
+  if (!(await insertUnlessMuted(tx.db, row, plusMinutes(tx.now, 1)))) return;
+
+  tx.announce({ to: `user:${to}`, type: "notification.new", id: row.id });
+  tx.afterCommit(async () => {
+    void push(context, row);
+    await markPushed(context.db, row.id);
+  });
+}
+
+/** Hands over the pushes whose process died between the commit and the call. */
+export const sendInterruptedPushes = (context: NotificationsContext) =>
+  forEachDue(context, claimUnsentPush, async (tx, row) => {
+    await markPushed(tx.db, row.id);
+    tx.afterCommit(async () => void push(context, row));
+  });

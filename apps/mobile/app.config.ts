@@ -47,7 +47,7 @@ const config: ExpoConfig = {
       "expo-image-picker",
       {
         photosPermission: "Futsal uses the photos you choose for your posts, profile and venues.",
-        cameraPermission: false,
+        cameraPermission: "Futsal uses the camera when you take a photo to post.",
         microphonePermission: false,
       },
     ],

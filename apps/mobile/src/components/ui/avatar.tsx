@@ -1,0 +1,39 @@
+import { Image } from "expo-image";
+import { StyleSheet, Text, View } from "react-native";
+
+type AvatarProps = { name: string; uri?: string | null; size?: number };
+
+function initialsOf(name: string) {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map((word) => Array.from(word)[0])
+    .join("")
+    .toUpperCase();
+}
+
+/** A person's photo, over their initials until it loads. */
+export function Avatar({ name, uri, size = 44 }: AvatarProps) {
+  return (
+    <View
+      aria-hidden
+      style={{ width: size, height: size }}
+      className="items-center justify-center overflow-hidden rounded-full bg-purple-100"
+    >
+      <Text
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.36 }}
+        className="font-bold text-purple-500"
+      >
+        {initialsOf(name)}
+      </Text>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { plusDays, relativeDateLabel } from "@futsal/core";
+import { View } from "react-native";
+import { useServerNow } from "@/lib/clock";
+import type { DateChoice } from "./date-choice";
+import { DatePicker } from "./date-picker";
+import { Field, type FieldProps } from "./field";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+function DateFace({ value }: Pick<DateChoice, "value">) {
+  const now = useServerNow();
+  return (
+    <>
+      <Icon name="calendar-outline" size={17} tone="action" />
+      <Text weight="semibold" numberOfLines={1} className="shrink">
+        {relativeDateLabel(value, now)}
+      </Text>
+    </>
+  );
+}
+
+export function DateStepper({ className = "", ...choice }: DateChoice) {
+  const { value, onChange, min, max } = choice;
+  return (
+    <View className={`flex-row items-center rounded-control bg-sunken ${className}`}>
+      <IconButton
+        variant="plain"
+        icon="chevron-back"
+        label="Previous day"
+        disabled={min !== undefined && value <= min}
+        onPress={() => onChange(plusDays(value, -1))}
+      />
+      <DatePicker
+        {...choice}
+        label="Choose a date"
+        className="min-h-11 shrink grow flex-row items-center justify-center gap-2"
+      >
+        <DateFace value={value} />
+      </DatePicker>
+      <IconButton
+        variant="plain"
+        icon="chevron-forward"
+        label="Next day"
+        disabled={max !== undefined && value >= max}
+        onPress={() => onChange(plusDays(value, 1))}
+      />
+    </View>
+  );
+}
+
+export function DateField({ label, error, hint, className, ...choice }: DateChoice & FieldProps) {
+  return (
+    <Field label={label} error={error} hint={hint} className={className}>
+      <DatePicker
+        {...choice}
+        label={label}
+        className={`min-h-[52px] flex-row items-center gap-2 rounded-control border bg-surface px-3.5 ${error ? "border-danger" : "border-edge"}`}
+      >
+        <DateFace value={choice.value} />
+      </DatePicker>
+    </Field>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { errorMessage } from "@/api/request-error";
+import { type BadgeTone, TINTS } from "./badge";
+import { Button } from "./button";
+import { Icon, type IconName } from "./icon";
+import { FadeDown } from "./motion";
+import { Text } from "./text";
+
+type EmptyCardProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: BadgeTone;
+  action?: { label: string; onPress: () => void };
+  children?: ReactNode;
+};
+
+export function EmptyCard({
+  icon,
+  title,
+  message,
+  tone = "action",
+  action,
+  children,
+}: EmptyCardProps) {
+  const tint = TINTS[tone];
+  return (
+    <FadeDown className="gap-4 rounded-card border border-dashed border-edge px-5 py-7">
+      <View
+        className={`h-14 w-14 items-center justify-center self-center rounded-full ${tint.box}`}
+      >
+        <Icon name={icon} size={26} tone={tint.tone} />
+      </View>
+      <View className="gap-1">
+        <Text variant="heading" className="text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text tone="muted" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button {...action} size="small" className="min-w-36 self-center" />}
+      {children}
+    </FadeDown>
+  );
+}
+
+type ErrorCardProps = { error: unknown; onRetry: () => void };
+
+export function ErrorCard({ error, onRetry }: ErrorCardProps) {
+  return (
+    <View role="alert">
+      <EmptyCard
+        icon="alert-circle-outline"
+        tone="danger"
+        title="That didn't load"
+        message={errorMessage(error)}
+        action={{ label: "Retry", onPress: onRetry }}
+      />
+    </View>
+  );
+}

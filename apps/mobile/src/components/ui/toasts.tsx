@@ -36,9 +36,9 @@ const LOOKS: ToastConfig = {
 };
 
 // A toast hangs below the header, so that Back stays within reach.
-const HEADER_HEIGHT = 72;
+const BELOW_HEADER = 72;
 
 export function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={LOOKS} topOffset={top + HEADER_HEIGHT} />;
+  return <Toast config={LOOKS} topOffset={top + BELOW_HEADER} />;
 }

@@ -6,7 +6,9 @@ export * from "./rules/time";
 
 export * from "./text/contact";
 export * from "./text/labels";
+export * from "./text/policy-sentences";
 export * from "./text/typed";
+export * from "./text/venue-labels";
 
 export * from "./api/auth";
 export * from "./api/bookings";

@@ -1,6 +1,7 @@
 import { serverApi, type ServerInfo } from "@futsal/core";
 import type { Logger } from "pino";
 import { authFeature, type CodeSender, identify } from "./auth";
+import { imagesFeature } from "./images";
 import { notificationsFeature, type PushSender } from "./notifications";
 import type { PaymentGateway } from "./payments";
 import { type Feature, type Platform, route } from "./platform";
@@ -56,6 +57,7 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
       revealCodes: info.mode === "demo",
       uncappedContacts: info.sample_accounts.map(({ contact }) => contact),
     }),
+    imagesFeature(platform),
     notificationsFeature(context),
   ];
 }

@@ -1,0 +1,13 @@
+import { imagesApi, listSizeUrl } from "@futsal/core";
+import { absoluteUrl, call } from "@/api";
+import { filePartOf } from "./local-file";
+import type { LocalPicture } from "./pick";
+
+export async function uploadPicture(picture: LocalPicture, onProgress?: (share: number) => void) {
+  const form = new FormData();
+  form.append("file", await filePartOf(picture.uri));
+  return call(imagesApi.upload, { form, onProgress });
+}
+
+export const avatarUri = ({ avatar_url }: { avatar_url: string | null }) =>
+  avatar_url && absoluteUrl(listSizeUrl(avatar_url));

@@ -1,0 +1,5 @@
+export { avatarUri, uploadPicture } from "./api";
+export { PictureButtons } from "./components/picture-buttons";
+export { PictureGallery } from "./components/picture-gallery";
+export { PictureView } from "./components/picture-view";
+export type { LocalPicture } from "./pick";

@@ -1,3 +1,4 @@
+import { copyFile } from "node:fs/promises";
 import { build } from "esbuild";
 import manifest from "../package.json";
 import { inRepo } from "./commands";
@@ -13,4 +14,6 @@ export async function buildServer() {
     target: "node20",
     external: Object.keys(manifest.dependencies),
   });
+  // It holds only types, so it is its own declaration file.
+  await copyFile(inRepo("apps/server/src/payments/gateway.ts"), inRepo("dist/gateway.d.ts"));
 }

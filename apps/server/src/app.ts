@@ -26,6 +26,8 @@ export type Dependencies = {
   codesPerDay?: number;
   /** The folder of the app's web build. */
   webRoot?: string;
+  /** Addresses of the proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string[];
 };
 
 function infoOf(dependencies: Dependencies): ServerInfo {
@@ -64,7 +66,7 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
 
 /** Builds the server on a migrated database. The caller listens, sweeps and closes the database. */
 export async function createApp(dependencies: Dependencies) {
-  const { mode, database, clock, log, rateLimits = true, webRoot } = dependencies;
+  const { mode, database, clock, log, rateLimits = true, webRoot, trustProxy } = dependencies;
   const { db } = database;
   await migrate(db);
   await claimForMode(db, mode);
@@ -73,5 +75,6 @@ export async function createApp(dependencies: Dependencies) {
   return assemble(platform, database, featuresOf(platform, dependencies), {
     identify: (token) => identify(db, token),
     webRoot,
+    trustProxy,
   });
 }

@@ -21,10 +21,19 @@ import { serveWebApp } from "./web-app";
 
 const MAX_BODY_BYTES = 256 * 1024;
 
+// Far fewer than the pages get, since every reply crosses a slow connection and none is a page.
+const API_HEADERS = {
+  "cache-control": "no-store",
+  "x-content-type-options": "nosniff",
+  "x-frame-options": "DENY",
+  "strict-transport-security": "max-age=31536000",
+};
+
 export type HttpOptions = {
   routes: Route[];
   identify(token: string): Promise<Viewer | undefined>;
   webRoot?: string;
+  trustProxy?: string[];
 };
 
 /** `Authorization: Bearer TOKEN`, or the subprotocols `bearer, TOKEN` of a socket's handshake. */
@@ -53,7 +62,7 @@ async function serveApi(api: FastifyInstance, platform: Platform, options: HttpO
   const limits = platform.rateLimits ? await createRateLimits(api) : undefined;
   if (limits) api.addHook("onRequest", limits.byAddress);
   api.addHook("onRequest", async (request, reply) => {
-    reply.header(SERVER_TIME_HEADER, platform.clock.now()).header("cache-control", "no-store");
+    reply.header(SERVER_TIME_HEADER, platform.clock.now()).headers(API_HEADERS);
     const token = tokenOf(request);
     if (!token) return;
     request.viewer = (await options.identify(token)) ?? null;
@@ -73,6 +82,9 @@ export async function createHttpServer(platform: Platform, options: HttpOptions)
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendFailure,
+    trustProxy: options.trustProxy,
+    // A request that arrives on an open connection during a shutdown is still served.
+    return503OnClosing: false,
   });
   speakZod(server);
   server.decorateRequest("viewer", null);
@@ -94,6 +106,6 @@ export async function createHttpServer(platform: Platform, options: HttpOptions)
   });
   await acceptWebSockets(server);
   await server.register((api) => serveApi(api, platform, options), { prefix: API_PREFIX });
-  await serveWebApp(server, options.webRoot);
+  await server.register((pages) => serveWebApp(pages, options.webRoot));
   return server;
 }

@@ -1,3 +1,4 @@
+import helmet, { type FastifyHelmetOptions } from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 import { notFound } from "../refusal";
@@ -6,8 +7,23 @@ import { notFound } from "../refusal";
 const HASHED_FILE = /[\\/](_expo|assets)[\\/]/;
 const NOT_A_SCREEN = /^\/(api|_expo|assets)\//;
 
+const PAGE_SECURITY: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    directives: {
+      // A picked photo is a blob or data address until it is uploaded.
+      imgSrc: ["'self'", "blob:", "data:"],
+      // Crash reports go to whichever host the Sentry DSN names.
+      connectSrc: ["'self'", "blob:", "data:", "https:"],
+      // The demo is served over plain HTTP.
+      upgradeInsecureRequests: null,
+    },
+  },
+  strictTransportSecurity: { includeSubDomains: false },
+};
+
 /** Serves the app's web build, if there is one. It is a single page, whatever the screen's path. */
 export async function serveWebApp(server: FastifyInstance, root: string | undefined) {
+  await server.register(helmet, PAGE_SECURITY);
   if (root) {
     await server.register(staticFiles, {
       root,

@@ -1,0 +1,19 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { description, version } from "../../../../package.json";
+import { demoCommand } from "./commands/demo";
+import { serveCommand } from "./commands/serve";
+
+const program = new Command("futsal")
+  .description(description)
+  .version(version)
+  .addCommand(demoCommand)
+  .addCommand(serveCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const isPlain = error instanceof Error && process.env.LOG_LEVEL !== "debug";
+  console.error("futsal:", isPlain ? error.message : error);
+  process.exit(1);
+}

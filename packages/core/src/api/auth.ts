@@ -36,6 +36,7 @@ export const newAccount = z.object({
   display_name: displayName,
   role: z.enum(ROLES, "Choose player or owner"),
 });
+export type NewAccount = z.output<typeof newAccount>;
 
 export const codeAnswer = codeRequest.extend({
   code: z

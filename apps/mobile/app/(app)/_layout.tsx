@@ -1,0 +1,16 @@
+import { Stack } from "expo-router";
+import { sheetRouteOptions } from "@/components/ui";
+import { useNotifications } from "@/notifications";
+
+// Puts the tabs under a screen that a link opens, for Back to return to.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function Screens() {
+  useNotifications();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="checkout" options={sheetRouteOptions} />
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Polygon } from "react-native-svg";
+import { Button, FadeDown, Pinstripes, Text, Wordmark } from "@/components/ui";
+import { palette } from "@/theme";
+import { enterAsGuest } from "../session";
+import { SlotIllustration } from "./slot-illustration";
+
+function DiagonalCut() {
+  return (
+    <View aria-hidden className="-mb-px h-12">
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Polygon points="0,96 100,0 100,100 0,100" fill={palette.white} />
+      </Svg>
+    </View>
+  );
+}
+
+export function WelcomeScreen() {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView bounces={false} className="bg-ground" contentContainerClassName="grow">
+      <View className="grow bg-night" style={{ paddingTop: top + 20 }}>
+        <Pinstripes />
+        <View className="grow px-5">
+          <Wordmark size="large" />
+          <View className="grow justify-center py-5">
+            <FadeDown>
+              <SlotIllustration />
+            </FadeDown>
+          </View>
+        </View>
+        <DiagonalCut />
+      </View>
+      <View className="gap-2 bg-ground px-5 pt-4" style={{ paddingBottom: bottom + 20 }}>
+        <Text role="heading" variant="display">
+          Find a court.{"\n"}Play tonight.
+        </Text>
+        <Text tone="muted" className="mb-4">
+          See the free hours and prices of futsal venues near you, and book without a phone call.
+        </Text>
+        <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
+        <Button label="Browse venues" variant="secondary" onPress={enterAsGuest} />
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,45 @@
+import { type Instant, PAYMENT_ATTEMPT_MINUTES, plusMinutes } from "@futsal/core";
+import { newId, refused, type Tx } from "../platform";
+import type { PaymentRow, PaymentsContext } from "./context";
+import { callGatewayAfterCommit, firstRetryAfter } from "./gateway-calls";
+import { insertPayment } from "./queries";
+
+type Charge = Pick<PaymentRow, "booking_id" | "venue_id" | "user_id" | "amount_npr" | "kind"> & {
+  match_id?: string;
+};
+
+/** Stores an online charge, and has the gateway take it once the transaction commits. */
+export async function startCharge(context: PaymentsContext, tx: Tx, charge: Charge) {
+  if (!context.gateway) throw refused("no_in_app_payment", "Paying in the app is not available");
+  const payment = await insertPayment(tx.db, {
+    ...charge,
+    id: newId(),
+    method: "online",
+    status: "initiated",
+    created_at: tx.now,
+    retry_at: firstRetryAfter(tx.now),
+  });
+  callGatewayAfterCommit(context, tx, payment);
+  return payment;
+}
+
+export const storeCash = (tx: Tx, charge: Charge) =>
+  insertPayment(tx.db, {
+    ...charge,
+    id: newId(),
+    method: "cash",
+    status: "succeeded",
+    created_at: tx.now,
+    settled_at: tx.now,
+  });
+
+/** One attempt at a time, unless the last has gone unanswered for minutes. */
+export function refuseWhilePaying(earlier: PaymentRow[], now: Instant) {
+  const isUnderWay = ({ kind, status, created_at }: PaymentRow) =>
+    kind !== "refund" &&
+    status === "initiated" &&
+    now < plusMinutes(created_at, PAYMENT_ATTEMPT_MINUTES);
+  if (earlier.some(isUnderWay)) {
+    throw refused("payment_under_way", "A payment is still under way. Wait for its result");
+  }
+}

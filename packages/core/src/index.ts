@@ -10,6 +10,7 @@ export * from "./text/policy-sentences";
 export * from "./text/typed";
 export * from "./text/venue-labels";
 
+export * from "./api/alerts";
 export * from "./api/auth";
 export * from "./api/bookings";
 export * from "./api/courts";

@@ -6,7 +6,7 @@ import { ROLES } from "./auth";
 import { endpoint } from "./endpoint";
 import * as field from "./fields";
 import { payment } from "./payments";
-import { refundPolicyInput, venueTerms } from "./venues";
+import { freeSlot, refundPolicyInput, venueTerms } from "./venues";
 
 export const booking = z.object({
   id: z.uuid(),
@@ -114,6 +114,13 @@ export const bookingsApi = {
       court_id: field.id.optional(),
     }),
     pageOf: booking,
+  }),
+  usual: endpoint({
+    method: "GET",
+    path: "/me/usual-slot",
+    summary: "Find the next free turn of the weekly hour that you book most, if there is one",
+    access: "player",
+    data: z.object({ venue: venueTerms, slot: freeSlot }).nullable(),
   }),
   get: endpoint({
     method: "GET",

@@ -134,6 +134,15 @@ create table blocks (
 );
 create index on blocks (court_id, ends_at, id);
 
+create table slot_alerts (
+  id uuid primary key,
+  user_id uuid not null references users on delete cascade,
+  venue_id uuid not null references venues,
+  starts_at timestamptz not null,
+  unique (user_id, venue_id, starts_at)
+);
+create index on slot_alerts (starts_at, venue_id);
+
 create table bookings (
   id uuid primary key,
   code text not null,

@@ -6,6 +6,7 @@ import type {
   Instant,
   Payment,
   Picture,
+  SlotAlert,
   Surface,
   TimelineEntry,
   Venue,
@@ -25,6 +26,7 @@ export type MarketplaceTables = {
     active: Generated<boolean>;
   };
   blocks: CourtBlock;
+  slot_alerts: SlotAlert & { user_id: string };
   bookings: Omit<Booking, "venue_name" | "venue_address" | "court_name" | "player_name"> & {
     timeline: JsonList<TimelineEntry>;
   };

@@ -1,0 +1,87 @@
+import { gameTimeLabel, links, type Period, periodOf, type SlotAlert } from "@futsal/core";
+import { sql } from "kysely";
+import { type NotificationsContext, notify } from "../notifications";
+import {
+  newId,
+  type Platform,
+  type Quota,
+  spendQuota,
+  transact,
+  type Tx,
+  type Viewer,
+} from "../platform";
+import { announceSlotsChanged } from "./claims";
+import { checkHours } from "./on-sale";
+import { getVenue } from "./venues";
+
+const NEW_ALERTS: Quota = {
+  name: "alerts",
+  most: 100,
+  minutes: 24 * 60,
+  message: "You have asked for many alerts today. Ask for more tomorrow",
+};
+
+export const addAlert = (platform: Platform, player: Viewer, alert: Omit<SlotAlert, "id">) =>
+  transact(platform, async (tx) => {
+    const venue = await getVenue(tx.db, player, alert.venue_id);
+    checkHours(venue.open_hours, periodOf(alert.starts_at, 1), tx.now, "player");
+    await spendQuota(platform, tx, NEW_ALERTS, player.id);
+    return tx.db
+      .insertInto("slot_alerts")
+      .values({ ...alert, id: newId(), user_id: player.id })
+      .onConflict((same) => same.columns(["user_id", "venue_id", "starts_at"]).doUpdateSet(alert))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+
+export const listAlerts = ({ db }: Platform, player: Viewer, venueId: string) =>
+  db
+    .selectFrom("slot_alerts")
+    .selectAll()
+    .where("user_id", "=", player.id)
+    .where("venue_id", "=", venueId)
+    .orderBy("starts_at")
+    .execute();
+
+export const removeAlert = ({ db }: Platform, player: Viewer, id: string) =>
+  db.deleteFrom("slot_alerts").where("id", "=", id).where("user_id", "=", player.id).execute();
+
+export const forgetPastAlerts = ({ db, clock }: Platform) =>
+  db.deleteFrom("slot_alerts").where("starts_at", "<=", clock.now()).execute();
+
+type Freed = Period & { venue_id: string; court_id: string };
+
+/** A booking moved by an hour keeps some of its old hours, so the claims have the last word. */
+const takeAlertsFor = (tx: Tx, freed: Freed) =>
+  tx.db
+    .deleteFrom("slot_alerts")
+    .using("venues")
+    .whereRef("venues.id", "=", "slot_alerts.venue_id")
+    .where("venue_id", "=", freed.venue_id)
+    .where("venues.active", "=", true)
+    .where("starts_at", ">", tx.now)
+    .where("starts_at", ">=", freed.starts_at)
+    .where("starts_at", "<", freed.ends_at)
+    .where(
+      sql<boolean>`not exists (
+        select from slot_claims where court_id = ${freed.court_id}
+          and hour = (select hours_touched(starts_at, starts_at + interval '1 hour')))`,
+    )
+    .returning(["user_id", "starts_at", "venues.name"])
+    .execute();
+
+/** Call once hours have been released: open grids refresh, and those who were waiting are told. */
+export async function tellOfFreedHours(context: NotificationsContext, tx: Tx, freed: Freed) {
+  announceSlotsChanged(tx, freed.venue_id);
+  for (const { user_id, starts_at, name } of await takeAlertsFor(tx, freed)) {
+    await notify(context, tx, {
+      to: user_id,
+      kind: "slot_freed",
+      payload: {
+        title: "An hour just freed up",
+        body: `${name} · ${gameTimeLabel(periodOf(starts_at, 1))}`,
+        link: links.checkout({ ...freed, starts_at }),
+      },
+    });
+  }
+}

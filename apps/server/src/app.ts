@@ -1,14 +1,16 @@
 import { serverApi, type ServerInfo } from "@futsal/core";
 import type { Logger } from "pino";
 import { authFeature, type CodeSender, identify } from "./auth";
+import { applyCharge, type BookingsContext, bookingsFeature } from "./bookings";
 import { imagesFeature } from "./images";
 import { notificationsFeature, type PushSender } from "./notifications";
-import type { PaymentGateway } from "./payments";
+import { type PaymentGateway, paymentsFeature } from "./payments";
 import { type Feature, type Platform, route } from "./platform";
 import type { Clock } from "./platform/clock";
 import type { Database } from "./platform/database/database";
 import { claimForMode, migrate, readInstallation } from "./platform/database/migrate";
 import { assemble } from "./platform/assemble";
+import { venuesFeature } from "./venues";
 
 export type Dependencies = {
   mode: ServerInfo["mode"];
@@ -43,7 +45,13 @@ function infoOf(dependencies: Dependencies): ServerInfo {
 function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
   const { codeSender, pushSender, gateway, codesPerDay = 5000 } = dependencies;
   const info = infoOf(dependencies);
-  const context = { ...platform, pushSender, gateway };
+  const context: BookingsContext = {
+    ...platform,
+    pushSender,
+    gateway,
+    onCharged: (tx, charge) => applyCharge(context, tx, charge),
+    onBookingEnded: async () => undefined,
+  };
 
   return [
     {
@@ -61,6 +69,9 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
     }),
     imagesFeature(platform),
     notificationsFeature(context),
+    paymentsFeature(context),
+    venuesFeature(context),
+    bookingsFeature(context),
   ];
 }
 

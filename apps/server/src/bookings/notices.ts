@@ -1,0 +1,30 @@
+import { gameTimeLabel, links, type Role } from "@futsal/core";
+import { notify } from "../notifications";
+import type { Tx } from "../platform";
+import type { BookingsContext, StoredBooking } from "./context";
+
+const TITLES = {
+  booking_confirmed: "Booking confirmed",
+  booking_cancelled: "Booking cancelled",
+  booking_moved: "Booking moved",
+  new_pending_booking: "New booking to confirm",
+};
+
+export async function tellAbout(
+  context: BookingsContext,
+  tx: Tx,
+  booking: StoredBooking,
+  kind: keyof typeof TITLES,
+  sides: Role[],
+) {
+  const payload = {
+    title: TITLES[kind],
+    body: `${booking.venue_name}, ${booking.court_name} · ${gameTimeLabel(booking)}`,
+    link: links.booking(booking.id),
+    booking_id: booking.id,
+  };
+  for (const side of sides) {
+    const to = side === "owner" ? booking.owner_id : booking.player_id;
+    if (to) await notify(context, tx, { to, kind, payload });
+  }
+}

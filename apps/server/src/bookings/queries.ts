@@ -1,0 +1,97 @@
+import {
+  type bookingsApi,
+  type Instant,
+  MAX_BOOKING_HOURS,
+  type ParsedQuery,
+  plusHours,
+} from "@futsal/core";
+import { sql } from "kysely";
+import {
+  type Db,
+  type NewRow,
+  pageByTime,
+  type RowChange,
+  type Tx,
+  type Viewer,
+} from "../platform";
+
+// Subqueries, because a join would lose a locked booking that was moved while the lock was awaited.
+const namedBookings = (db: Db) =>
+  db
+    .selectFrom("bookings")
+    .innerJoin("venues", "venues.id", "bookings.venue_id")
+    .selectAll("bookings")
+    .select([
+      "venues.owner_id",
+      "venues.name as venue_name",
+      "venues.address as venue_address",
+      sql<string>`(select name from courts where id = court_id)`.as("court_name"),
+      sql<string | null>`(select display_name from users where id = player_id)`.as("player_name"),
+    ]);
+
+export const findBooking = (db: Db, id: string) =>
+  namedBookings(db).where("bookings.id", "=", id).executeTakeFirst();
+
+export const findAndLockBooking = (tx: Tx, id: string) =>
+  namedBookings(tx.db).where("bookings.id", "=", id).forNoKeyUpdate("bookings").executeTakeFirst();
+
+const lapsesAt = sql<Instant>`coalesce(expires_at, ends_at)`;
+
+export const claimLapsedBooking = (tx: Tx) =>
+  namedBookings(tx.db)
+    // Written out, since a parameter would not match the partial index.
+    .where(sql<boolean>`status in ('pending', 'confirmed')`)
+    .where(lapsesAt, "<=", tx.now)
+    .orderBy(lapsesAt)
+    .limit(sql.lit(1))
+    .forNoKeyUpdate("bookings")
+    .skipLocked()
+    .executeTakeFirst();
+
+export const insertBooking = (db: Db, booking: NewRow<"bookings">) =>
+  db.insertInto("bookings").values(booking).execute();
+
+export const updateBooking = (db: Db, id: string, change: RowChange<"bookings">) =>
+  db.updateTable("bookings").set(change).where("id", "=", id).execute();
+
+/** Nothing that began before this can still be running, which lets an index on the start serve. */
+const earliestRunningStart = (now: Instant) => plusHours(now, -MAX_BOOKING_HOURS);
+
+/** Queues a player's requests, so that two at once cannot both slip under a cap. */
+export const lockPlayer = (tx: Tx, id: string) =>
+  tx.db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", id)
+    .where("deletion_requested_at", "is", null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+
+export const pendingBookingsOf = (tx: Tx, playerId: string) =>
+  tx.db
+    .selectFrom("bookings")
+    .select(["starts_at", "ends_at", "expires_at"])
+    .where("player_id", "=", playerId)
+    .where("starts_at", ">", earliestRunningStart(tx.now))
+    .where("status", "=", "pending")
+    .where(lapsesAt, ">", tx.now)
+    .execute();
+
+export function listBookings(
+  db: Db,
+  viewer: Viewer,
+  { when, status, venue_id, court_id, ...page }: ParsedQuery<typeof bookingsApi.list>,
+  now: Instant,
+) {
+  const upcoming = sql<boolean>`(status <> 'cancelled'
+    and starts_at > ${earliestRunningStart(now)} and ends_at > ${now})`;
+
+  let bookings = namedBookings(db)
+    .where(viewer.role === "owner" ? "owner_id" : "player_id", "=", viewer.id)
+    .where(({ and }) => and({ status, venue_id, court_id }));
+  if (when)
+    bookings = bookings.where(({ not }) => (when === "upcoming" ? upcoming : not(upcoming)));
+
+  const direction = when === "upcoming" ? "asc" : "desc";
+  return pageByTime(bookings, { table: "bookings", time: "starts_at", direction }, page);
+}

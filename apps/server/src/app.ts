@@ -11,6 +11,7 @@ import type { Database } from "./platform/database/database";
 import { claimForMode, migrate, readInstallation } from "./platform/database/migrate";
 import { assemble } from "./platform/assemble";
 import { venuesFeature } from "./venues";
+import { searchFeature } from "./search";
 
 export type Dependencies = {
   mode: ServerInfo["mode"];
@@ -72,6 +73,7 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
     paymentsFeature(context),
     venuesFeature(context),
     bookingsFeature(context),
+    searchFeature(platform),
   ];
 }
 

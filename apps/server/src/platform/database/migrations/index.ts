@@ -1,6 +1,8 @@
 import { marketplace } from "./0001-marketplace";
+import { search } from "./0002-search";
 
 /** Run in the order of their names. A released migration is never edited; add one instead. */
 export const MIGRATIONS: Record<string, string> = {
   "0001-marketplace": marketplace,
+  "0002-search": search,
 };

@@ -2,6 +2,7 @@ import type { Instant, ServerInfo } from "@futsal/core";
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { MarketplaceTables } from "./marketplace";
 import type { PeopleTables } from "./people";
+import type { SearchTables } from "./search";
 
 type PlatformTables = {
   installation: { id: number; mode: ServerInfo["mode"] };
@@ -15,7 +16,7 @@ type PlatformTables = {
   };
 };
 
-export type Tables = PlatformTables & PeopleTables & MarketplaceTables;
+export type Tables = PlatformTables & PeopleTables & MarketplaceTables & SearchTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;

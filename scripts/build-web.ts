@@ -19,10 +19,14 @@ async function fingerprintOfSources() {
       "apps/mobile/{dist,android,ios,.expo,expo-env.d.ts}",
     ],
   });
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
-  const hash = createHash("sha256").update(JSON.stringify(settings.sort()));
+  const hash = createHash("sha256");
   for (const file of files.sort()) hash.update(file).update(await readFile(inRepo(file)));
   return hash.digest("hex");
+}
+
+function fingerprintOfSettings() {
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
+  return createHash("sha256").update(JSON.stringify(settings.sort())).digest("hex");
 }
 
 async function precompress(file: string) {
@@ -34,12 +38,15 @@ async function precompress(file: string) {
 
 /** Exports the app for browsers, unless dist/web was built from these very sources. */
 export async function buildWeb() {
-  const fingerprint = await fingerprintOfSources();
-  if (fingerprint === (await readFile(`${OUTPUT}/${STAMP}`, "utf8").catch(() => ""))) return;
+  const fingerprint = fingerprintOfSettings() + (await fingerprintOfSources());
+  const built = await readFile(`${OUTPUT}/${STAMP}`, "utf8").catch(() => undefined);
+  if (built === fingerprint) return;
+  // Metro's cache keeps the settings that it inlined.
+  const options = built && !built.startsWith(fingerprintOfSettings()) ? ["--clear"] : [];
 
   announce("Building the app for the web, which takes a minute or two the first time");
   await succeeded(
-    startExpo(["export", "--platform", "web", "--output-dir", UNFINISHED], {
+    startExpo(["export", "--platform", "web", "--output-dir", UNFINISHED, ...options], {
       // With no address of its own, the web build calls the server that serves it.
       env: { NODE_ENV: "production", EXPO_PUBLIC_API_URL: "" },
       stdio: ["ignore", process.stderr, process.stderr],

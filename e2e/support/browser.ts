@@ -1,3 +1,4 @@
+import { type User, user } from "@futsal/core";
 import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
 import { findChromium } from "../../scripts/programs";
 
@@ -9,3 +10,15 @@ export const phone = {
   timezoneId: "America/Los_Angeles",
   locale: "en-US",
 } satisfies BrowserContextOptions;
+
+export type Visitor = "guest" | (User & { token: string });
+
+/** What the app has stored once someone is past the Welcome screen. */
+export function storageOf(visitor: Visitor, origin: string) {
+  const state = { hasEntered: true, user: visitor === "guest" ? null : user.parse(visitor) };
+  const localStorage = [
+    { name: "futsal.private.session", value: JSON.stringify({ state, version: 0 }) },
+    ...(visitor === "guest" ? [] : [{ name: "futsal.token", value: visitor.token }]),
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}

@@ -1,4 +1,10 @@
+export { AMENITY_ICONS } from "./amenity-icons";
 export { dayGridQuery, refreshSlots, venueQuery } from "./api";
+export { useAreas } from "./areas";
+export { openVenue, viewedVenues } from "./browsing";
+export { VenueScreen } from "./components/detail/venue-screen";
+export { VenueMap } from "./components/map/venue-map";
+export { KATHMANDU } from "./components/map/viewport";
 export { CourtGrid } from "./components/slots/court-grid";
 export { SlotBoard } from "./components/slots/slot-board";
 export { SlotCell } from "./components/slots/slot-cell";

@@ -1,0 +1,106 @@
+import { countLabel, type Venue } from "@futsal/core";
+import { router } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { isRefusal, useRefetchOnFocus } from "@/api";
+import { useUser, withSignIn } from "@/auth";
+import {
+  DetailScreen,
+  EmptyCard,
+  IconButton,
+  QueryView,
+  ScreenScroll,
+  Skeleton,
+  SkeletonList,
+  UnderlineTabs,
+} from "@/components/ui";
+import type { Browsed } from "../../browsing";
+import { useVenue } from "../../hooks";
+import { SlotsTab } from "../slots/slots-tab";
+import { AboutTab } from "./about-tab";
+import { PhotoStrip } from "./photo-strip";
+import { RefundsTab } from "./refunds-tab";
+
+const TABS = [
+  { value: "slots", label: "Slots" },
+  { value: "about", label: "About" },
+  { value: "refunds", label: "Refunds" },
+] as const;
+
+type VenueTabsProps = Browsed & { venue: Venue; onRefresh: () => unknown };
+
+function VenueTabs({ venue, onRefresh, ...browsed }: VenueTabsProps) {
+  const [tab, setTab] = useState<(typeof TABS)[number]["value"]>("slots");
+  return (
+    <>
+      <PhotoStrip pictures={venue.pictures} />
+      <UnderlineTabs options={TABS} value={tab} onChange={setTab} className="mx-5" />
+      {/* The grid stays mounted, so that reading the policy does not lose the chosen day. */}
+      <View className={tab === "slots" ? "flex-1" : "hidden"}>
+        <SlotsTab venue={venue} {...browsed} />
+      </View>
+      {tab !== "slots" && (
+        <ScreenScroll key={tab} onRefresh={onRefresh}>
+          {tab === "about" ? <AboutTab venue={venue} /> : <RefundsTab venue={venue} />}
+        </ScreenScroll>
+      )}
+    </>
+  );
+}
+
+function MessageOwner({ venue }: { venue: Venue }) {
+  if (useUser()?.id === venue.owner_id) return null;
+  const openChat = () => router.navigate(`/chat/new?venue_id=${venue.id}`);
+  return (
+    <IconButton
+      icon="chatbubble-ellipses-outline"
+      label="Message owner"
+      onPress={() => withSignIn("message the owner", openChat)}
+    />
+  );
+}
+
+function VenueGone() {
+  return (
+    <DetailScreen>
+      <EmptyCard
+        icon="football-outline"
+        title="This venue isn't listed"
+        message="It may have closed, or the link may be wrong."
+        action={{ label: "Find a court", onPress: () => router.dismissTo("/") }}
+      />
+    </DetailScreen>
+  );
+}
+
+type VenueScreenProps = Browsed & { id: string };
+
+export function VenueScreen({ id, ...browsed }: VenueScreenProps) {
+  const query = useVenue(id);
+  useRefetchOnFocus(query.refetch);
+  if (isRefusal(query.error, "not_found")) return <VenueGone />;
+
+  const { data } = query;
+  return (
+    <DetailScreen
+      scroll={false}
+      title={data?.name}
+      subtitle={data && `${data.area} · ${countLabel(data.courts.length, "court")}`}
+      actions={data && <MessageOwner venue={data} />}
+      offline={{ message: "Booking needs a connection.", updatedAt: query.dataUpdatedAt }}
+    >
+      <QueryView
+        query={query}
+        className="gap-4 px-5 pt-1"
+        skeleton={
+          <>
+            <Skeleton className="h-24 rounded-control" />
+            <SkeletonList count={7} className="h-12" />
+          </>
+        }
+      >
+        {(venue) => <VenueTabs venue={venue} onRefresh={query.refetch} {...browsed} />}
+      </QueryView>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { PlanMap as StreetMap } from "./plan-map";

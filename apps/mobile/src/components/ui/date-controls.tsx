@@ -1,4 +1,4 @@
-import { plusDays, relativeDateLabel } from "@futsal/core";
+import { type NepalDate, nepalDateOf, plusDays, relativeDateLabel } from "@futsal/core";
 import { View } from "react-native";
 import { useServerNow } from "@/lib/clock";
 import type { DateChoice } from "./date-choice";
@@ -20,30 +20,48 @@ function DateFace({ value }: Pick<DateChoice, "value">) {
   );
 }
 
-export function DateStepper({ className = "", ...choice }: DateChoice) {
+type DateStepperProps = Omit<DateChoice, "value"> & {
+  /** No date reads "Any day", and steps on to today. */
+  value: NepalDate | undefined;
+  /** Lets a step back from `min` lead to no date. */
+  onClear?: () => void;
+  compact?: boolean;
+};
+
+export function DateStepper({ className = "", onClear, compact, ...choice }: DateStepperProps) {
   const { value, onChange, min, max } = choice;
+  const now = useServerNow();
+  const date = value ?? nepalDateOf(now);
+  const isFirst = min !== undefined && date <= min;
   return (
     <View className={`flex-row items-center rounded-control bg-sunken ${className}`}>
       <IconButton
         variant="plain"
         icon="chevron-back"
         label="Previous day"
-        disabled={min !== undefined && value <= min}
-        onPress={() => onChange(plusDays(value, -1))}
+        disabled={!value || (isFirst && !onClear)}
+        onPress={() => (isFirst ? onClear?.() : onChange(plusDays(date, -1)))}
       />
       <DatePicker
         {...choice}
+        value={date}
         label="Choose a date"
         className="min-h-11 shrink grow flex-row items-center justify-center gap-2"
       >
-        <DateFace value={value} />
+        {value && !compact ? (
+          <DateFace value={value} />
+        ) : (
+          <Text variant="small" weight="bold" numberOfLines={1} className="shrink">
+            {value ? relativeDateLabel(value, now) : "Any day"}
+          </Text>
+        )}
       </DatePicker>
       <IconButton
         variant="plain"
         icon="chevron-forward"
         label="Next day"
-        disabled={max !== undefined && value >= max}
-        onPress={() => onChange(plusDays(value, 1))}
+        disabled={max !== undefined && date >= max}
+        onPress={() => onChange(value ? plusDays(value, 1) : date)}
       />
     </View>
   );

@@ -6,22 +6,34 @@ import type { Point } from "@/lib/location";
 import { type Crowd, gather, PIN_ROOM } from "./crowds";
 import type { MapLayerProps, MapPin } from "./map-layer";
 import { StreetMap } from "./street-map";
-import { boundsOf, type Size, STREET_SCALE, viewAround, type Viewport, zoomedBy } from "./viewport";
+import {
+  boundsOf,
+  type Size,
+  STREET_SCALE,
+  viewAround,
+  viewOf,
+  type Viewport,
+  zoomedBy,
+} from "./viewport";
 
 type MapProps = Pick<MapLayerProps, "chosenId" | "here" | "still" | "onPinMove"> & {
   pins: MapPin[];
   /** The places to bring into view whenever they change. With none, the map stays where it is. */
   focus: Point[];
+  /** What to show at first, in place of `focus`. */
+  startOn?: MapBounds;
   /** Gets nothing when the user taps beside the pins. */
   onChoose?: (id: string | undefined) => void;
   /** Drawn over the map once the user has moved it. */
   whenMoved?: (bounds: MapBounds) => ReactNode;
 };
 
-function useViewport(focus: Point[], size: Size) {
+function useViewport(size: Size, focus: Point[], startOn?: MapBounds) {
   const aim = focus.map(({ lat, lng }) => [lat, lng]).join();
   const aimed = () => ({ aim, view: viewAround(focus, size), moved: false });
-  const [camera, setCamera] = useState(aimed);
+  const [camera, setCamera] = useState(() =>
+    startOn ? { ...aimed(), view: viewOf(startOn, size) } : aimed(),
+  );
   if (aim !== camera.aim) setCamera(aim ? aimed() : { ...camera, aim });
 
   const move = (change: (view: Viewport) => Viewport) =>
@@ -30,8 +42,8 @@ function useViewport(focus: Point[], size: Size) {
 }
 
 function SizedMap(props: MapProps & { size: Size }) {
-  const { pins, focus, size, onChoose, whenMoved, ...layer } = props;
-  const { view, moved, move } = useViewport(focus, size);
+  const { pins, focus, startOn, size, onChoose, whenMoved, ...layer } = props;
+  const { view, moved, move } = useViewport(size, focus, startOn);
   const rankOf = (pin: MapPin) => (pin.id === layer.chosenId ? 0 : (pin.price_npr ?? 0));
   const ranked = [...pins].sort((a, b) => rankOf(a) - rankOf(b));
   const zoom = (factor: number) => move((from) => zoomedBy(from, factor));

@@ -34,6 +34,12 @@ export function boundsOf(view: Viewport): MapBounds {
   return { south, west, north, east };
 }
 
+export function viewOf({ south, west, north, east }: MapBounds, size: Size): Viewport {
+  const lat = (south + north) / 2;
+  const scale = size.width / (east - west) / narrowingAt(lat);
+  return { ...size, lat, lng: (west + east) / 2, scale };
+}
+
 export function isInSight(view: Viewport, point: Point) {
   const { x, y } = pixelOf(view, point);
   return x > -MARGIN && x < view.width + MARGIN && y > -MARGIN && y < view.height + MARGIN;

@@ -1,0 +1,1 @@
+export { VenueFinder as default } from "@/search";

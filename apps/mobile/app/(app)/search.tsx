@@ -1,0 +1,1 @@
+export { VenueLookup as default } from "@/search";

@@ -1,0 +1,147 @@
+import { AMENITIES, AMENITY_LABELS, type Amenity, countLabel, type VenueSort } from "@futsal/core";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { View } from "react-native";
+import { itemsOf } from "@/api";
+import { Button, Chip, ChipGroup, type Choice, Section, Sheet } from "@/components/ui";
+import { useServerNow } from "@/lib/clock";
+import { AMENITY_ICONS, useAreas } from "@/venues";
+import { resultsQuery, type Search } from "../api";
+import * as choices from "../choices";
+import { type Filters, replaceFilters, sortOf } from "../filters";
+import { askForPosition } from "../position";
+import { ANY_TIME, DAY_PARTS, dayPartOf, exactStartOf, startingAt, withLength } from "../times";
+
+type OneOrNoneProps<Value> = {
+  label: string;
+  options: Choice<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+};
+
+/** A second tap takes the choice off again. */
+function OneOrNone<Value>({ onChange, ...group }: OneOrNoneProps<Value>) {
+  const toggle = (value: Value) => onChange(value === group.value ? undefined : value);
+  return (
+    <Section title={group.label}>
+      <ChipGroup scroll {...group} onChange={toggle} />
+    </Section>
+  );
+}
+
+type AmenityChoiceProps = { value?: Amenity[]; onChange: (value: Amenity[]) => void };
+
+function AmenityChoice({ value = [], onChange }: AmenityChoiceProps) {
+  const toggle = (amenity: Amenity) =>
+    onChange(AMENITIES.filter((each) => value.includes(each) !== (each === amenity)));
+  return (
+    <Section title="Amenities">
+      <View className="flex-row flex-wrap gap-2">
+        {AMENITIES.map((amenity) => (
+          <Chip
+            key={amenity}
+            label={AMENITY_LABELS[amenity]}
+            icon={AMENITY_ICONS[amenity]}
+            selected={value.includes(amenity)}
+            onPress={() => toggle(amenity)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+/** Counting fetches the list itself, so it is ready by the time the sheet closes. */
+function useApplyLabel(search: Search) {
+  const { data, hasNextPage } = useInfiniteQuery(resultsQuery(search));
+  if (!data) return "Show venues";
+  const count = itemsOf(data).length;
+  if (count === 0) return "Show close matches";
+  return hasNextPage ? `Show ${count}+ venues` : `Show ${countLabel(count, "venue")}`;
+}
+
+type FilterSheetProps = { search: Search; onClose: () => void };
+
+export function FilterSheet({ search: { filters, here }, onClose }: FilterSheetProps) {
+  const [draft, setDraft] = useState(filters);
+  const applyLabel = useApplyLabel({ filters: draft, here });
+  const areas = useAreas();
+  const now = useServerNow();
+  const change = (part: Filters) => setDraft({ ...draft, ...part });
+
+  function sortBy(sort: VenueSort | undefined) {
+    change({ sort });
+    if (sort === "distance" && !here) void askForPosition();
+  }
+
+  function apply() {
+    replaceFilters(draft);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      open
+      title="Filters"
+      onClose={onClose}
+      footer={
+        <View className="flex-row gap-2">
+          <Button variant="secondary" label="Reset" onPress={() => setDraft({})} />
+          <Button label={applyLabel} onPress={apply} className="flex-1" />
+        </View>
+      }
+    >
+      <OneOrNone
+        label="Day"
+        options={choices.days(now, filters.date)}
+        value={draft.date}
+        onChange={(date) => change({ date })}
+      />
+      <OneOrNone
+        label="Part of the day"
+        options={choices.DAY_PARTS}
+        value={dayPartOf(draft)}
+        onChange={(part) => change(part ? DAY_PARTS[part] : ANY_TIME)}
+      />
+      <OneOrNone
+        label="Or start at"
+        options={choices.starts(now, draft.date)}
+        value={exactStartOf(draft)}
+        onChange={(hour) => change(hour === undefined ? ANY_TIME : startingAt(hour, draft.hours))}
+      />
+      <OneOrNone
+        label="Length"
+        options={choices.LENGTHS}
+        value={draft.hours ?? 1}
+        onChange={(hours) => change(withLength(draft, hours ?? 1))}
+      />
+      <OneOrNone
+        label="Most for an hour"
+        options={choices.ceilings(filters.max_price)}
+        value={draft.max_price}
+        onChange={(max_price) => change({ max_price })}
+      />
+      <OneOrNone
+        label="Court"
+        options={choices.FORMATS}
+        value={draft.format}
+        onChange={(format) => change({ format })}
+      />
+      {areas.length > 0 && (
+        <OneOrNone
+          label="Area"
+          options={choices.areas(areas, filters.area)}
+          value={draft.area}
+          onChange={(area) => change({ area, bounds: undefined })}
+        />
+      )}
+      <OneOrNone
+        label="Sort by"
+        options={choices.SORTS}
+        value={sortOf(draft, here)}
+        onChange={sortBy}
+      />
+      <AmenityChoice value={draft.amenities} onChange={(amenities) => change({ amenities })} />
+    </Sheet>
+  );
+}

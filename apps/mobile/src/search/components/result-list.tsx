@@ -1,0 +1,78 @@
+import type { VenueCard, VenueSort } from "@futsal/core";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+import { ChipGroup, PagedList, Section, Spinner, Text } from "@/components/ui";
+import { useAreas } from "@/venues";
+import type { Search } from "../api";
+import * as choices from "../choices";
+import { changeFilters, sortOf } from "../filters";
+import type { VenueResults } from "../hooks";
+import { usePosition } from "../position";
+import { NoMatches } from "./no-matches";
+import { ResultCard, ResultSkeletons } from "./result-card";
+import { ViewedVenues } from "./viewed-venues";
+
+const ORDERS: Record<VenueSort | "match", string> = {
+  match: "Best match first",
+  distance: "Nearest first",
+  price: "Cheapest first",
+  soonest: "Soonest first",
+  name: "Venues A to Z",
+};
+
+function AreaQuestion() {
+  const areas = useAreas();
+  const { status } = usePosition();
+  if (status === "found" || status === "unasked" || areas.length === 0) return null;
+  return (
+    <View className="gap-2">
+      <Text variant="small" tone="muted">
+        Location is off.{" "}
+        <Text variant="small" weight="bold">
+          Which area do you play in?
+        </Text>
+      </Text>
+      <ChipGroup
+        scroll
+        label="Area"
+        options={choices.areas(areas)}
+        value={undefined}
+        onChange={(area) => changeFilters({ area })}
+      />
+    </View>
+  );
+}
+
+type ResultListProps = { search: Search; results: VenueResults };
+
+export function ResultList({ search, results }: ResultListProps) {
+  const { filters, here } = search;
+  const list = useRef<FlashListRef<VenueCard>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+  const isOutdated = results.isPlaceholderData;
+
+  return (
+    <PagedList
+      ref={list}
+      query={results}
+      header={
+        <View className="-my-1 gap-3">
+          {!(filters.area ?? filters.q ?? filters.bounds) && <AreaQuestion />}
+          <Section
+            title={ORDERS[sortOf(filters, here) ?? "match"]}
+            action={<View className="h-4 justify-center">{isOutdated && <Spinner />}</View>}
+          />
+        </View>
+      }
+      renderItem={(venue) => (
+        <View className={isOutdated ? "opacity-50" : "opacity-100"}>
+          <ResultCard venue={venue} filters={filters} />
+        </View>
+      )}
+      skeleton={<ResultSkeletons count={3} />}
+      empty={isOutdated ? <ResultSkeletons count={3} /> : <NoMatches search={search} />}
+      {...(results.isLoadingError && { ListFooterComponent: <ViewedVenues className="p-5" /> })}
+    />
+  );
+}

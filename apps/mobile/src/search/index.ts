@@ -1,0 +1,2 @@
+export { VenueFinder } from "./components/venue-finder";
+export { VenueLookup } from "./components/venue-lookup";

@@ -1,4 +1,5 @@
 export * from "./rules/booking-states";
+export * from "./rules/matches";
 export * from "./rules/price";
 export * from "./rules/refund";
 export * from "./rules/slots";
@@ -10,6 +11,7 @@ export * from "./text/policy-sentences";
 export * from "./text/typed";
 export * from "./text/venue-labels";
 
+export * from "./api/account";
 export * from "./api/alerts";
 export * from "./api/auth";
 export * from "./api/bookings";
@@ -18,6 +20,7 @@ export * from "./api/endpoint";
 export * as field from "./api/fields";
 export * from "./api/images";
 export * from "./api/links";
+export * from "./api/matches";
 export * from "./api/notifications";
 export * from "./api/payments";
 export * from "./api/search";

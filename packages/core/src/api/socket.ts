@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { ErrorReply } from "./endpoint";
+import type { MatchChange } from "./matches";
 import type { UserNotification } from "./notifications";
 
 export const SOCKET_PATH = "/socket";
@@ -7,7 +8,10 @@ export const SOCKET_PATH = "/socket";
 export const SIGNED_OUT_CLOSE_CODE = 4401;
 
 /** What anyone, guests included, may follow. A user's own events need no asking. */
-export const publicTopic = z.union([z.literal("feed"), z.templateLiteral(["venue:", z.guid()])]);
+export const publicTopic = z.union([
+  z.literal(["feed", "matches"]),
+  z.templateLiteral(["venue:", z.guid()]),
+]);
 export type PublicTopic = z.output<typeof publicTopic>;
 
 /** The `data` of each frame that a client may send. */
@@ -28,6 +32,7 @@ export type ServerFrames = {
   "notification.new": UserNotification;
   "slots.changed": { venue_id: string };
   "booking.changed": { booking_id: string };
+  "match.changed": MatchChange;
 };
 
 export type Frame<Frames> = {

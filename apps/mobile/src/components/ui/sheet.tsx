@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "./back-button";
@@ -12,11 +12,13 @@ type SheetPanelProps = {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** A stray tap beside the sheet then only puts the keyboard away, and loses nothing. */
+  holdsInput?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 };
 
-function SheetPanel({ title, subtitle, onClose, footer, children }: SheetPanelProps) {
+function SheetPanel({ title, subtitle, onClose, holdsInput, footer, children }: SheetPanelProps) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Ground
@@ -28,7 +30,7 @@ function SheetPanel({ title, subtitle, onClose, footer, children }: SheetPanelPr
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={() => (holdsInput ? Keyboard.dismiss() : onClose())}
           className="grow web:outline-none"
           style={{ minHeight: top + 24 }}
         />

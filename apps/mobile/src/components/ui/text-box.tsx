@@ -1,5 +1,4 @@
 import { type Ref, useState } from "react";
-import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { useColors } from "@/theme";
 import { Field, type FieldProps } from "./field";
@@ -49,31 +48,5 @@ export function TextBox({
         />
       </View>
     </Field>
-  );
-}
-
-type FormTextBoxProps<Values extends FieldValues, Parsed> = TextBoxProps & {
-  control: Control<Values, unknown, Parsed>;
-  name: FieldPath<Values>;
-};
-
-export function FormTextBox<Values extends FieldValues, Parsed>({
-  control,
-  name,
-  ...box
-}: FormTextBoxProps<Values, Parsed>) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
-  return (
-    <TextBox
-      ref={ref}
-      value={String(value ?? "")}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={error?.message}
-      {...box}
-    />
   );
 }

@@ -43,9 +43,11 @@ function infoOf(dependencies: Dependencies): ServerInfo {
   };
 }
 
-function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
-  const { codeSender, pushSender, gateway, codesPerDay = 5000 } = dependencies;
-  const info = infoOf(dependencies);
+/** Where an earlier feature sets off a later one, the later one's handler is passed in here. */
+export function contextOf(
+  platform: Platform,
+  { pushSender, gateway }: Pick<Dependencies, "pushSender" | "gateway">,
+) {
   const context: BookingsContext = {
     ...platform,
     pushSender,
@@ -53,6 +55,13 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
     onCharged: (tx, charge) => applyCharge(context, tx, charge),
     onBookingEnded: async () => undefined,
   };
+  return context;
+}
+
+function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
+  const { codeSender, codesPerDay = 5000 } = dependencies;
+  const info = infoOf(dependencies);
+  const context = contextOf(platform, dependencies);
 
   return [
     {

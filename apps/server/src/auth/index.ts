@@ -6,7 +6,7 @@ import { authRoutes } from "./routes";
 export { CODE_LIFE_MINUTES } from "./codes";
 export type { CodeSender } from "./context";
 export { blockedEitherWay, getPresentUser } from "./people";
-export { changeUser } from "./queries";
+export { insertUser, changeUser } from "./queries";
 export { identify, signOutEverywhere } from "./sessions";
 
 export const authFeature = (auth: AuthContext): Feature => ({

@@ -5,7 +5,7 @@ import { sweepLapsedBookings } from "./service";
 
 export type { BookingsContext, StoredBooking } from "./context";
 export { applyCharge } from "./paying";
-export { book, enterWalkIn } from "./service";
+export { actOn, book, enterWalkIn } from "./service";
 export { cancel, changeBooking, lockBooking, refundPlayer } from "./transitions";
 
 export const bookingsFeature = (context: BookingsContext): Feature => ({

@@ -20,7 +20,7 @@ export async function transact<Result>(
   const announcements: Announcement[] = [];
   const tasks: (() => Promise<void>)[] = [];
 
-  const result = await db.transaction().execute(async (transaction) => {
+  async function run(transaction: Db) {
     const outcome = await work({
       db: transaction,
       now: clock.now(),
@@ -29,7 +29,9 @@ export async function transact<Result>(
     });
     await publish(transaction, announcements);
     return outcome;
-  });
+  }
+  // Services join a transaction that is already open, so many can commit as one.
+  const result = await (db.isTransaction ? run(db) : db.transaction().execute(run));
 
   await Promise.all(
     tasks.map((task) => task().catch((err) => log.error({ err }, "a task after a commit failed"))),

@@ -2,6 +2,7 @@ import { serverApi, type ServerInfo } from "@futsal/core";
 import type { Logger } from "pino";
 import { authFeature, type CodeSender, identify } from "./auth";
 import { applyCharge, type BookingsContext, bookingsFeature } from "./bookings";
+import { feedFeature } from "./feed";
 import { imagesFeature } from "./images";
 import { notificationsFeature, type PushSender } from "./notifications";
 import { type PaymentGateway, paymentsFeature } from "./payments";
@@ -83,6 +84,7 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
     venuesFeature(context),
     bookingsFeature(context),
     searchFeature(platform),
+    feedFeature(context),
   ];
 }
 

@@ -17,6 +17,7 @@ export * from "./api/auth";
 export * from "./api/bookings";
 export * from "./api/courts";
 export * from "./api/endpoint";
+export * from "./api/feed";
 export * as field from "./api/fields";
 export * from "./api/images";
 export * from "./api/links";

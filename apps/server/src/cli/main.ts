@@ -2,13 +2,17 @@
 import { Command } from "commander";
 import { description, version } from "../../../../package.json";
 import { demoCommand } from "./commands/demo";
+import { reportsCommand } from "./commands/reports";
 import { serveCommand } from "./commands/serve";
+import { usersCommand } from "./commands/users";
 
 const program = new Command("futsal")
   .description(description)
   .version(version)
   .addCommand(demoCommand)
-  .addCommand(serveCommand);
+  .addCommand(serveCommand)
+  .addCommand(reportsCommand)
+  .addCommand(usersCommand);
 
 try {
   await program.parseAsync();

@@ -2,6 +2,8 @@ import type { Feature, Platform } from "../platform";
 import { Catalogue } from "./catalogue";
 import { searchRoutes } from "./routes";
 
+export { nameKey } from "./text/words";
+
 export function searchFeature(platform: Platform): Feature {
   const catalogue = new Catalogue(platform.db);
   return {

@@ -33,6 +33,9 @@ export type ServerFrames = {
   "slots.changed": { venue_id: string };
   "booking.changed": { booking_id: string };
   "match.changed": MatchChange;
+  "post.new": { post_id: string };
+  "post.deleted": { post_id: string };
+  "comments.changed": { post_id: string; comment_count: number };
 };
 
 export type Frame<Frames> = {

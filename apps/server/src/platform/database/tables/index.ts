@@ -1,5 +1,6 @@
 import type { Instant, ServerInfo } from "@futsal/core";
 import type { Insertable, Selectable, Updateable } from "kysely";
+import type { FeedTables } from "./feed";
 import type { MarketplaceTables } from "./marketplace";
 import type { PeopleTables } from "./people";
 import type { SearchTables } from "./search";
@@ -16,7 +17,7 @@ type PlatformTables = {
   };
 };
 
-export type Tables = PlatformTables & PeopleTables & MarketplaceTables & SearchTables;
+export type Tables = PlatformTables & PeopleTables & MarketplaceTables & SearchTables & FeedTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;

@@ -5,6 +5,7 @@ import { applyCharge, type BookingsContext, bookingsFeature } from "./bookings";
 import { feedFeature } from "./feed";
 import { imagesFeature } from "./images";
 import { notificationsFeature, type PushSender } from "./notifications";
+import { ownerFeature } from "./owner";
 import { type PaymentGateway, paymentsFeature } from "./payments";
 import { type Feature, type Platform, route } from "./platform";
 import type { Clock } from "./platform/clock";
@@ -85,6 +86,7 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
     bookingsFeature(context),
     searchFeature(platform),
     feedFeature(context),
+    ownerFeature(platform),
   ];
 }
 

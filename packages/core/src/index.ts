@@ -2,6 +2,7 @@ export * from "./rules/booking-states";
 export * from "./rules/matches";
 export * from "./rules/price";
 export * from "./rules/refund";
+export * from "./rules/schedule";
 export * from "./rules/slots";
 export * from "./rules/time";
 
@@ -23,6 +24,7 @@ export * from "./api/images";
 export * from "./api/links";
 export * from "./api/matches";
 export * from "./api/notifications";
+export * from "./api/owner";
 export * from "./api/payments";
 export * from "./api/search";
 export * from "./api/server";

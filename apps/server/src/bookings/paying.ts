@@ -1,4 +1,11 @@
-import { amountDue, netPaid, nprLabel, type OnlinePayment, type Role } from "@futsal/core";
+import {
+  amountDue,
+  isPayable,
+  netPaid,
+  nprLabel,
+  type OnlinePayment,
+  type Role,
+} from "@futsal/core";
 import {
   type PaymentRow,
   paymentsOfBooking,
@@ -12,8 +19,6 @@ import type { BookingsContext, StoredBooking } from "./context";
 import { tellAbout } from "./notices";
 import { checkAsShown } from "./terms";
 import { changeBooking, CONFIRMED, lockBooking } from "./transitions";
-
-const isPayable = ({ status }: StoredBooking) => status !== "cancelled" && status !== "no_show";
 
 function checkPayable(booking: StoredBooking) {
   if (!isPayable(booking)) throw refused("booking_closed", "This booking can no longer be paid");

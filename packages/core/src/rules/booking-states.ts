@@ -29,6 +29,10 @@ export type Lapse = { status: "completed" } | { status: "cancelled"; reason: Can
 export const isStanding = ({ status }: { status: BookingStatus }) =>
   status === "pending" || status === "confirmed";
 
+/** A game that was cancelled or missed takes no more money. */
+export const isPayable = ({ status }: { status: BookingStatus }) =>
+  status !== "cancelled" && status !== "no_show";
+
 /** What the passing of time alone has done to a booking, whether or not it is stored yet. */
 export function lapseOf(booking: Staged, now: Instant): Lapse | undefined {
   const { status, expires_at, ends_at } = booking;

@@ -1,10 +1,12 @@
 import { marketplace } from "./0001-marketplace";
 import { search } from "./0002-search";
 import { feed } from "./0005-feed";
+import { owner } from "./0007-owner";
 
 /** Run in the order of their names. A released migration is never edited; add one instead. */
 export const MIGRATIONS: Record<string, string> = {
   "0001-marketplace": marketplace,
   "0002-search": search,
   "0005-feed": feed,
+  "0007-owner": owner,
 };

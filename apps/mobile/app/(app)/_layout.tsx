@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { useLiveBookings } from "@/bookings";
 import { sheetRouteOptions } from "@/components/ui";
 import { useNotifications } from "@/notifications";
 
@@ -7,6 +8,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function Screens() {
   useNotifications();
+  useLiveBookings();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -1,4 +1,4 @@
-import { type NepalDate, venuesApi } from "@futsal/core";
+import { alertsApi, type NepalDate, venuesApi } from "@futsal/core";
 import { keptOffline, queryFor, refresh } from "@/api";
 
 export const venueQuery = (id: string) => ({
@@ -12,7 +12,11 @@ export const dayGridQuery = (id: string, date: NepalDate) =>
 
 export const dayLoadsQuery = (id: string) => queryFor(venuesApi.days, { params: { id } });
 
+export const alertsQuery = (id: string) => queryFor(alertsApi.list, { params: { id } });
+
 export function refreshSlots(id: string) {
   refresh(venuesApi.slots, { params: { id } });
   refresh(venuesApi.days, { params: { id } });
+  // An alert is used up when its hour comes free.
+  refresh(alertsApi.list, { params: { id } });
 }

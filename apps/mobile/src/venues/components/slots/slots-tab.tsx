@@ -1,5 +1,6 @@
 import type { NepalDate, Venue } from "@futsal/core";
 import { openCheckout } from "../../offers";
+import { FreedHourAlerts } from "./freed-hour-alerts";
 import { SlotBoard } from "./slot-board";
 import { SlotCell } from "./slot-cell";
 
@@ -11,6 +12,7 @@ export function SlotsTab({ venue, date, hour }: SlotsTabProps) {
       venue={venue}
       date={date}
       hour={hour}
+      renderFooter={(grid) => <FreedHourAlerts venueId={venue.id} grid={grid} />}
       renderCell={(slot, court) => (
         <SlotCell
           slot={slot}

@@ -1,0 +1,28 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useFrame, useOnReconnect, useRefetchOnFocus } from "@/api";
+import { useServerInfo, useUser } from "@/auth";
+import { bookingListQueries, bookingQuery, refreshBookings } from "./api";
+import { resumePurchases } from "./purchases";
+import { useReminders } from "./reminders";
+
+export const useIsPlayer = () => useUser()?.role === "player";
+
+export function useBooking(id: string) {
+  const booking = useQuery({ ...bookingQuery(id), enabled: useUser() !== null });
+  useRefetchOnFocus(booking.refetch);
+  return booking;
+}
+
+export const useUpcomingBookings = () =>
+  useInfiniteQuery({ ...bookingListQueries.upcoming, enabled: useIsPlayer() });
+
+/** Mounted once, for the whole app. */
+export function useLiveBookings() {
+  useFrame("booking.changed", ({ booking_id }) => refreshBookings(booking_id));
+  useOnReconnect(() => refreshBookings());
+  useReminders(useUpcomingBookings().data);
+  useEffect(() => void resumePurchases(), []);
+  // Fetched ahead, so that checkout opens knowing the ways of paying.
+  useServerInfo();
+}

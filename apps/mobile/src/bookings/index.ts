@@ -1,0 +1,12 @@
+export { bookingQuery, showBooking } from "./api";
+export { CheckoutScreen } from "./components/checkout/checkout-screen";
+export { BookingMoney } from "./components/detail/booking-money";
+export { BookingScreen } from "./components/detail/booking-screen";
+export { BookingTimeline } from "./components/detail/booking-timeline";
+export { CancelBooking } from "./components/detail/cancel-booking";
+export { MyBookingsScreen } from "./components/list/my-bookings-screen";
+export { NextGame } from "./components/list/next-game";
+export { MoveScreen } from "./components/plans/move-screen";
+export { RepeatScreen } from "./components/plans/repeat-screen";
+export { BookingStatusBadge } from "./components/status-badge";
+export { useBooking, useLiveBookings } from "./hooks";

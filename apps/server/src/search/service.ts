@@ -9,7 +9,7 @@ import {
 } from "@futsal/core";
 import { z } from "zod";
 import { malformed, mapPage, type Platform, readCursor, toPage, type Viewer } from "../platform";
-import { instantOfClaimHour } from "./claim-hour";
+import { instantOfClaimHour } from "../venues";
 import { largestFirst } from "./areas";
 import type { Catalogue } from "./catalogue";
 import { cheapestOffer, findVenues, type Found, type Quest } from "./find";

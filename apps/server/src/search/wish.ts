@@ -7,7 +7,7 @@ import {
   type NepalDate,
   type VenueFilters,
 } from "@futsal/core";
-import { claimHourOf } from "./claim-hour";
+import { claimHourOf } from "../venues";
 import { gridHourAt, type ListedCourt, type Listing } from "./listing";
 
 /** A day's grid may run on until the end of the next day. */

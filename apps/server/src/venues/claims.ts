@@ -1,10 +1,12 @@
-import { hoursBetween, type Instant, instantAt } from "@futsal/core";
+import { hoursBetween, type Instant, instantAt, plusHours } from "@futsal/core";
 import { notFound, Refusal, type Tx, type Viewer } from "../platform";
 
 const FIRST_HOUR = instantAt("1970-01-01", 0);
 
 /** An instant's hour as `slot_claims` counts it. */
 export const claimHourOf = (instant: Instant) => Math.floor(hoursBetween(FIRST_HOUR, instant));
+
+export const instantOfClaimHour = (hour: number) => plusHours(FIRST_HOUR, hour);
 
 /**
  * Whoever claims hours first queues on the court's row; racing claims would otherwise deadlock.

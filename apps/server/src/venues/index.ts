@@ -8,6 +8,7 @@ export { addBlock } from "./blocks";
 export {
   claimHourOf,
   claimHours,
+  instantOfClaimHour,
   lockCourt,
   lockCourtsBeside,
   type LockedCourt,

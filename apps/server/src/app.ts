@@ -1,9 +1,11 @@
 import { serverApi, type ServerInfo } from "@futsal/core";
 import type { Logger } from "pino";
+import { accountFeature } from "./account";
 import { authFeature, type CodeSender, identify } from "./auth";
 import { applyCharge, type BookingsContext, bookingsFeature } from "./bookings";
 import { feedFeature } from "./feed";
 import { imagesFeature } from "./images";
+import { applyShare, endMatchOf, matchesFeature } from "./matches";
 import { notificationsFeature, type PushSender } from "./notifications";
 import { ownerFeature } from "./owner";
 import { type PaymentGateway, paymentsFeature } from "./payments";
@@ -54,8 +56,11 @@ export function contextOf(
     ...platform,
     pushSender,
     gateway,
-    onCharged: (tx, charge) => applyCharge(context, tx, charge),
-    onBookingEnded: async () => undefined,
+    onCharged: (tx, charge) =>
+      charge.match_id
+        ? applyShare(context, tx, charge.match_id, charge)
+        : applyCharge(context, tx, charge),
+    onBookingEnded: (tx, booking) => endMatchOf(context, tx, booking),
   };
   return context;
 }
@@ -85,7 +90,9 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
     venuesFeature(context),
     bookingsFeature(context),
     searchFeature(platform),
+    matchesFeature(context),
     feedFeature(context),
+    accountFeature(context),
     ownerFeature(platform),
   ];
 }

@@ -5,7 +5,7 @@ import { authRoutes } from "./routes";
 
 export { CODE_LIFE_MINUTES } from "./codes";
 export type { CodeSender } from "./context";
-export { blockedEitherWay, getPresentUser } from "./people";
+export { blockedEitherWay, getPresentUser, lockUser } from "./people";
 export { insertUser, changeUser } from "./queries";
 export { identify, signOutEverywhere } from "./sessions";
 

@@ -1,6 +1,15 @@
 import type { PageQuery } from "@futsal/core";
 import { sql } from "kysely";
-import { type Db, notFound, pageByTime, type Platform, refused, type Viewer } from "../platform";
+import {
+  type Db,
+  notFound,
+  notSignedIn,
+  pageByTime,
+  type Platform,
+  refused,
+  type Tx,
+  type Viewer,
+} from "../platform";
 import { findUserBy } from "./queries";
 
 /** A user who has neither been suspended nor asked to be deleted. */
@@ -9,6 +18,16 @@ export async function getPresentUser(db: Db, id: string) {
   if (!user || user.suspended_at || user.deletion_requested_at) throw notFound("User");
   return user;
 }
+
+/** Queues a user's requests, so that none slips under a cap or past the account's deletion. */
+export const lockUser = (tx: Tx, id: string) =>
+  tx.db
+    .selectFrom("users")
+    .select(["id", "role", "phone", "avatar_url"])
+    .where("id", "=", id)
+    .where("deletion_requested_at", "is", null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notSignedIn);
 
 /** A subquery for `in`: those whom this user has blocked, and those who have blocked this user. */
 export const blockedEitherWay = (userId: string) => sql<string>`(

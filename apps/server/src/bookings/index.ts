@@ -5,7 +5,9 @@ import { sweepLapsedBookings } from "./service";
 
 export type { BookingsContext, StoredBooking } from "./context";
 export { applyCharge } from "./paying";
+export { upcomingBookingsOf } from "./queries";
 export { actOn, book, enterWalkIn } from "./service";
+export { checkAsShown } from "./terms";
 export { cancel, changeBooking, lockBooking, refundPlayer } from "./transitions";
 
 export const bookingsFeature = (context: BookingsContext): Feature => ({

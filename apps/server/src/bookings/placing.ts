@@ -15,13 +15,14 @@ import {
   type Role,
   sumOf,
 } from "@futsal/core";
+import { lockUser } from "../auth";
 import { startCharge } from "../payments";
-import { type NewRow, notSignedIn, refused, type Tx, type Viewer } from "../platform";
+import { type NewRow, refused, type Tx, type Viewer } from "../platform";
 import { checkOnSale, claimHours, lockCourt, type LockedCourt, lockOwnCourt } from "../venues";
 import type { BookingsContext } from "./context";
 import { tellAbout } from "./notices";
 import { recordCash } from "./paying";
-import { insertBooking, lockPlayer, pendingBookingsOf } from "./queries";
+import { insertBooking, pendingBookingsOf } from "./queries";
 import { checkAsShown } from "./terms";
 import { announceBooking, lockBooking } from "./transitions";
 
@@ -62,7 +63,7 @@ async function store(tx: Tx, court: LockedCourt, booking: Omit<NewRow<"bookings"
 }
 
 async function checkCaps(tx: Tx, player: Viewer, { pay, hours }: NewBooking) {
-  if (!(await lockPlayer(tx, player.id))) throw notSignedIn();
+  await lockUser(tx, player.id);
   const pending = await pendingBookingsOf(tx, player.id);
   const holds = pending.filter((booking) => booking.expires_at);
   const counterHours = sumOf(pending.filter((booking) => !booking.expires_at).map(lengthInHours));

@@ -57,16 +57,6 @@ export const updateBooking = (db: Db, id: string, change: RowChange<"bookings">)
 /** Nothing that began before this can still be running, which lets an index on the start serve. */
 const earliestRunningStart = (now: Instant) => plusHours(now, -MAX_BOOKING_HOURS);
 
-/** Queues a player's requests, so that two at once cannot both slip under a cap. */
-export const lockPlayer = (tx: Tx, id: string) =>
-  tx.db
-    .selectFrom("users")
-    .select("id")
-    .where("id", "=", id)
-    .where("deletion_requested_at", "is", null)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-
 export const pendingBookingsOf = (tx: Tx, playerId: string) =>
   tx.db
     .selectFrom("bookings")
@@ -77,18 +67,25 @@ export const pendingBookingsOf = (tx: Tx, playerId: string) =>
     .where(lapsesAt, ">", tx.now)
     .execute();
 
+type Party = Pick<Viewer, "id" | "role">;
+
+const bookingsOf = (db: Db, { id, role }: Party) =>
+  namedBookings(db).where(role === "owner" ? "owner_id" : "player_id", "=", id);
+
+const upcomingAt = (now: Instant) => sql<boolean>`(status <> 'cancelled'
+  and starts_at > ${earliestRunningStart(now)} and ends_at > ${now})`;
+
+export const upcomingBookingsOf = (db: Db, party: Party, now: Instant) =>
+  bookingsOf(db, party).where(upcomingAt(now)).execute();
+
 export function listBookings(
   db: Db,
   viewer: Viewer,
   { when, status, venue_id, court_id, ...page }: ParsedQuery<typeof bookingsApi.list>,
   now: Instant,
 ) {
-  const upcoming = sql<boolean>`(status <> 'cancelled'
-    and starts_at > ${earliestRunningStart(now)} and ends_at > ${now})`;
-
-  let bookings = namedBookings(db)
-    .where(viewer.role === "owner" ? "owner_id" : "player_id", "=", viewer.id)
-    .where(({ and }) => and({ status, venue_id, court_id }));
+  const upcoming = upcomingAt(now);
+  let bookings = bookingsOf(db, viewer).where(({ and }) => and({ status, venue_id, court_id }));
   if (when)
     bookings = bookings.where(({ not }) => (when === "upcoming" ? upcoming : not(upcoming)));
 

@@ -7,7 +7,7 @@ export { refuseWhilePaying, startCharge, storeCash } from "./charges";
 export type { PaymentRow, PaymentsContext } from "./context";
 export type { CallbackRequest, ChargeOutcome, PaymentGateway, StartedCharge } from "./gateway";
 export { createLocalGateway } from "./local-gateway";
-export { paymentsOfBooking } from "./queries";
+export { getPayment, paymentsOfBooking } from "./queries";
 export { refundCharge, refundFromBooking, settleOwedCash } from "./refunds";
 
 export const paymentsFeature = (context: PaymentsContext): Feature => ({

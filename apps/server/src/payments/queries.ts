@@ -39,13 +39,13 @@ export const paymentsOfBooking = (db: Db, bookingId: string) =>
     .orderBy("id")
     .execute();
 
+const paymentById = (db: Db, id: string) =>
+  db.selectFrom("payments").selectAll().where("id", "=", id);
+
+export const getPayment = (db: Db, id: string) => paymentById(db, id).executeTakeFirstOrThrow();
+
 export const lockPayment = (tx: Tx, id: string) =>
-  tx.db
-    .selectFrom("payments")
-    .selectAll()
-    .where("id", "=", id)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  paymentById(tx.db, id).forNoKeyUpdate().executeTakeFirstOrThrow();
 
 export const markIfWhollyRefunded = (db: Db, chargeId: string) =>
   sql`

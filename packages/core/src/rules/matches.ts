@@ -2,7 +2,6 @@ import { netPaid } from "./refund";
 import { type Instant, plusHours } from "./time";
 
 export const MATCH_STATUSES = ["open", "full", "cancelled", "played"] as const;
-export type MatchStatus = (typeof MATCH_STATUSES)[number];
 
 export const SKILLS = ["casual", "competitive"] as const;
 export type Skill = (typeof SKILLS)[number];
@@ -11,7 +10,7 @@ export const MIN_MATCH_SPOTS = 2;
 export const MAX_MATCH_SPOTS = 14;
 export const LEAVE_NOTICE_HOURS = 2;
 
-type Scheduled = { status: MatchStatus; starts_at: Instant };
+type Scheduled = { status: (typeof MATCH_STATUSES)[number]; starts_at: Instant };
 
 export const shareOf = (priceNpr: number, spots: number) => Math.ceil(priceNpr / spots);
 

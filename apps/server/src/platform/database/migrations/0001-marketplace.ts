@@ -24,6 +24,8 @@ create table users (
   deletion_requested_at timestamptz,
   created_at timestamptz not null
 );
+create index on users (deletion_requested_at) where deletion_requested_at is not null;
+create index on users using hash (push_token);
 
 create table request_keys (
   user_id uuid not null references users on delete cascade,
@@ -92,7 +94,8 @@ create table unsent_pushes (
 
 create table venues (
   id uuid primary key,
-  owner_id uuid not null references users,
+  -- No foreign key: a closed venue outlives its owner's account, as its payments do.
+  owner_id uuid not null,
   name text not null,
   address text not null,
   area text not null,
@@ -148,7 +151,7 @@ create table bookings (
   code text not null,
   venue_id uuid not null references venues,
   court_id uuid not null references courts,
-  player_id uuid references users,
+  player_id uuid references users on delete set null,
   walk_in_name text,
   walk_in_phone text,
   match_id uuid,
@@ -172,6 +175,7 @@ create table bookings (
 );
 create index on bookings (player_id, starts_at, id) where player_id is not null;
 create index on bookings (venue_id, starts_at, id);
+create index on bookings (walk_in_phone) where walk_in_phone is not null;
 create index bookings_lapse_idx on bookings (coalesce(expires_at, ends_at))
   where status in ('pending', 'confirmed');
 
@@ -180,7 +184,7 @@ create table payments (
   booking_id uuid not null references bookings,
   venue_id uuid not null,
   match_id uuid,
-  user_id uuid references users,
+  user_id uuid references users on delete set null,
   amount_npr int not null check (amount_npr >= 1),
   kind text not null check (kind in ('deposit', 'balance', 'full', 'share', 'refund')),
   method text not null check (method in ('online', 'cash')),

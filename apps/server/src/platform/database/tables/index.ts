@@ -2,6 +2,7 @@ import type { Instant, ServerInfo } from "@futsal/core";
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { FeedTables } from "./feed";
 import type { MarketplaceTables } from "./marketplace";
+import type { MatchTables } from "./matches";
 import type { PeopleTables } from "./people";
 import type { SearchTables } from "./search";
 
@@ -17,7 +18,12 @@ type PlatformTables = {
   };
 };
 
-export type Tables = PlatformTables & PeopleTables & MarketplaceTables & SearchTables & FeedTables;
+export type Tables = PlatformTables &
+  PeopleTables &
+  MarketplaceTables &
+  SearchTables &
+  MatchTables &
+  FeedTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type NewRow<Table extends keyof Tables> = Insertable<Tables[Table]>;

@@ -6,8 +6,8 @@ import { sweepLapsedBookings } from "./service";
 export type { BookingsContext, StoredBooking } from "./context";
 export { applyCharge } from "./paying";
 export { upcomingBookingsOf } from "./queries";
-export { actOn, book, enterWalkIn } from "./service";
 export { checkAsShown } from "./terms";
+export { actOn, book, cancelAllAtVenue, enterWalkIn } from "./service";
 export { cancel, changeBooking, lockBooking, refundPlayer } from "./transitions";
 
 export const bookingsFeature = (context: BookingsContext): Feature => ({

@@ -77,6 +77,13 @@ const upcomingAt = (now: Instant) => sql<boolean>`(status <> 'cancelled'
 
 export const upcomingBookingsOf = (db: Db, party: Party, now: Instant) =>
   bookingsOf(db, party).where(upcomingAt(now)).execute();
+export const standingBookingsAt = (db: Db, venueId: string) =>
+  db
+    .selectFrom("bookings")
+    .select("id")
+    .where("venue_id", "=", venueId)
+    .where("status", "in", ["pending", "confirmed"])
+    .execute();
 
 export function listBookings(
   db: Db,

@@ -1,12 +1,25 @@
-import type { BookingMove, NewBooking, NewWalkIn } from "@futsal/core";
-import { forEachDue, type RequestKey, transactOnce, type Tx, type Viewer } from "../platform";
+import {
+  type BookingMove,
+  type CancelReason,
+  isStanding,
+  type NewBooking,
+  type NewWalkIn,
+} from "@futsal/core";
+import {
+  forEachDue,
+  type RequestKey,
+  transact,
+  transactOnce,
+  type Tx,
+  type Viewer,
+} from "../platform";
 import { lockCourtsBeside } from "../venues";
 import { move } from "./changing";
 import type { BookingsContext, StoredBooking } from "./context";
 import { placeBooking, placeWalkIn } from "./placing";
-import { claimLapsedBooking } from "./queries";
+import { claimLapsedBooking, standingBookingsAt } from "./queries";
 import { readBooking, seenBy } from "./reading";
-import { applyLapse, lockBooking } from "./transitions";
+import { applyLapse, cancel, lockBooking } from "./transitions";
 
 /** A request about one booking. */
 type About = { viewer: Viewer; params: { id: string }; key?: RequestKey };
@@ -53,6 +66,24 @@ export async function moveBooking(
     await move(context, tx, seenBy(viewer, await lockBooking(context, tx, id)), request);
   });
   return readBooking(context, viewer, id);
+}
+
+/** Cancels a venue's future bookings with full refunds, and tells how many there were. */
+export async function cancelAllAtVenue(
+  context: BookingsContext,
+  venueId: string,
+  reason: CancelReason,
+) {
+  let count = 0;
+  for (const { id } of await standingBookingsAt(context.db, venueId)) {
+    await transact(context, async (tx) => {
+      const booking = await lockBooking(context, tx, id);
+      if (!isStanding(booking)) return;
+      await cancel(context, tx, booking, { reason });
+      count += 1;
+    });
+  }
+  return count;
 }
 
 /** Expires unpaid holds, cancels what was never confirmed, and completes what has been played. */

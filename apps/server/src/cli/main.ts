@@ -5,6 +5,10 @@ import { demoCommand } from "./commands/demo";
 import { reportsCommand } from "./commands/reports";
 import { serveCommand } from "./commands/serve";
 import { usersCommand } from "./commands/users";
+import { refundsCommand } from "./commands/refunds";
+import { serveCommand } from "./commands/serve";
+import { statementCommand } from "./commands/statement";
+import { venuesCommand } from "./commands/venues";
 
 const program = new Command("futsal")
   .description(description)
@@ -12,7 +16,10 @@ const program = new Command("futsal")
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(reportsCommand)
-  .addCommand(usersCommand);
+  .addCommand(usersCommand)
+  .addCommand(venuesCommand)
+  .addCommand(refundsCommand)
+  .addCommand(statementCommand);
 
 try {
   await program.parseAsync();

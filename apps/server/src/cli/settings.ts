@@ -5,6 +5,11 @@ import { z } from "zod";
 export const isLoopback = (host: string) =>
   ["localhost", "::1", "[::1]"].includes(host) || (isIP(host) === 4 && host.startsWith("127."));
 
+function travelsInTheClear(address: string) {
+  const url = URL.parse(address);
+  return url?.protocol === "http:" && !isLoopback(url.hostname);
+}
+
 const oneOf = <const Choice extends string>(...choices: Choice[]) =>
   z
     .string()
@@ -12,7 +17,7 @@ const oneOf = <const Choice extends string>(...choices: Choice[]) =>
     .pipe(z.enum(choices, `Use ${choices.join(" or ")}`));
 
 const address = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `Give an address such as ${example}`, abort: true });
+  z.url({ protocol, error: `Give an address such as ${example}` });
 
 const postgresUrl = address(/^postgres(ql)?$/, "postgres://user:password@host/database");
 
@@ -65,7 +70,7 @@ export const liveSettings = serverSettings
       .optional()
       .describe("the sender of those mails"),
     SMS_URL: address(/^https?$/, "https://host/send")
-      .refine((url) => /^https/i.test(url) || isLoopback(new URL(url).hostname), "Use https://")
+      .refine((url) => !travelsInTheClear(url), "Use https://")
       .optional()
       .describe("where a text is posted to be sent"),
     SMS_FIELDS: z

@@ -7,6 +7,12 @@ export { refuseWhilePaying, startCharge, storeCash } from "./charges";
 export type { PaymentRow, PaymentsContext } from "./context";
 export type { CallbackRequest, ChargeOutcome, PaymentGateway, StartedCharge } from "./gateway";
 export { createLocalGateway } from "./local-gateway";
+export {
+  amountsOwedToVenues,
+  hastenRefunds,
+  listUnfinishedRefunds,
+  settleRefundByHand,
+} from "./operator";
 export { getPayment, paymentsOfBooking } from "./queries";
 export { refundCharge, refundFromBooking, settleOwedCash } from "./refunds";
 

@@ -15,7 +15,7 @@ import { openPostgres } from "../platform/database/postgres";
 /** A PostgreSQL on which tests may create databases. Without it they use the embedded engine. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement: string) {
+export async function administer(statement: string) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());

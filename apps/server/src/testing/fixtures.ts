@@ -29,7 +29,7 @@ export const addCourt = (owner: TestClient, venueId: string, court: Partial<Cour
 
 /** A new owner's venue with one court: NPR 2000 an hour, and so a deposit of 600. */
 export async function openVenue(
-  server: TestServer,
+  server: Pick<TestServer, "signUp">,
   changes: { venue?: Partial<VenueBody>; court?: Partial<CourtBody> } = {},
 ) {
   const owner = await server.signUp("owner");

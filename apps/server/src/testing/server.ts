@@ -1,17 +1,16 @@
 import {
   API_PREFIX,
-  authApi,
   CHANNELS,
   type Instant,
   instantAt,
   type NepalDate,
   plusDays,
   plusMinutes,
-  type Role,
 } from "@futsal/core";
 import { pino } from "pino";
 import { createApp, type Dependencies } from "../app";
 import { createLocalPushSender } from "../notifications";
+import { signUpsAt } from "./accounts";
 import { createClient } from "./client";
 import { openTestDatabase } from "./database";
 import { createGatewayDouble } from "./gateway-double";
@@ -28,7 +27,6 @@ export type TestUser = Awaited<ReturnType<TestServer["signUp"]>>;
 /** The real server on a loopback port, with an empty database and a clock that tests move. */
 export async function startTestServer(overrides: Partial<Dependencies> = {}) {
   let now = at(8);
-  let accounts = 0;
   const log = overrides.log ?? pino({ level: "error" });
   const database = overrides.database ?? (await openTestDatabase(log));
   const pushSender = createLocalPushSender(log);
@@ -47,16 +45,6 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
   const url: string = await app.http.listen({ host: "127.0.0.1", port: 0 });
   const guest = createClient(url);
 
-  async function signUp(role: Role, profile: { name?: string; contact?: string } = {}) {
-    accounts += 1;
-    const { name = `Test ${role} ${accounts}`, contact = String(9841000000 + accounts) } = profile;
-    const sent = await guest.call(authApi.requestCode, { body: { contact } });
-    const { token, user } = await guest.call(authApi.verify, {
-      body: { contact, code: codes.get(sent.contact) ?? "", display_name: name, role },
-    });
-    return { ...user, token, ...createClient(url, token) };
-  }
-
   /** Moves the clock and, unless told not to, runs the sweep. */
   async function moveClockTo(time: Instant, { sweep = true } = {}) {
     now = time;
@@ -66,7 +54,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
   return {
     url,
     guest,
-    signUp,
+    signUp: signUpsAt(url, codes),
     gateway,
     codes,
     moveClockTo,

@@ -17,6 +17,7 @@ export {
 export { addCourt } from "./courts";
 export { readAvailability } from "./grid";
 export { checkOnSale } from "./on-sale";
+export { barVenue, listAllVenues, relistVenue } from "./operator";
 export { findVenue } from "./queries";
 export { createVenue, getVenue } from "./venues";
 

@@ -89,6 +89,10 @@ export async function updateVenue(
   await transact(platform, async (tx) => {
     const venue = await lockOwnVenue(tx, owner, id);
     checkPatched(newVenue, { ...venue, ...patch });
+    if (patch.active && venue.barred) {
+      const message = "This venue was taken off the marketplace, and only its operator can list it";
+      throw refused("venue_barred", message, { active: message });
+    }
     if (patch.active === false) await refuseWhileBooked(tx, { venue_id: id });
 
     const pictures = photos ? await replacePictures(tx, venue, photos) : venue.pictures;

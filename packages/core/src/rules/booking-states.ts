@@ -11,7 +11,12 @@ export const BOOKING_STATUSES = [
 ] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
-export const CANCEL_REASONS = ["payment_expired", "never_confirmed", "account_deleted"] as const;
+export const CANCEL_REASONS = [
+  "payment_expired",
+  "never_confirmed",
+  "account_deleted",
+  "venue_unlisted",
+] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 
 export const HOLD_MINUTES = 15;

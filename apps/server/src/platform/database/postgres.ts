@@ -25,12 +25,21 @@ const preparing = (client: pg.PoolClient): Connection => ({
   release: (broken) => client.release(broken),
 });
 
+/** Whatever the reason, it is reported under SQL's code for "unable to connect". */
+function unableToConnect({ message, code }: NodeJS.ErrnoException): never {
+  throw Object.assign(new Error(message || code), { code: "08001" });
+}
+
 export function openPostgres(url: string, log: Logger): Database {
   const config: pg.ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     lock_timeout: 10_000,
+    // A machine that freezes mid-booking must not keep its court locked.
+    idle_in_transaction_session_timeout: 60_000,
+    // Notices a peer that vanished without a word, as in a failover.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   };
   const noteLoss = (error: Error) => log.warn(`database connection lost: ${error.message}`);
   const pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 60_000 });
@@ -62,6 +71,6 @@ export function openPostgres(url: string, log: Logger): Database {
     await Promise.all([listening?.end(), pool.end()]);
   }
 
-  const connect = async () => preparing(await pool.connect());
+  const connect = async () => preparing(await pool.connect().catch(unableToConnect));
   return { db: kyselyOver({ connect, end: close }), listen, close };
 }

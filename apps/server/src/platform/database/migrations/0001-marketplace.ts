@@ -108,6 +108,7 @@ create table venues (
   allow_counter_payment boolean not null,
   refund_policy jsonb not null,
   active boolean not null default true,
+  barred boolean not null default false,
   created_at timestamptz not null,
   check (deposit_pct > 0 or allow_counter_payment)
 );

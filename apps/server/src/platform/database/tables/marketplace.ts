@@ -19,6 +19,8 @@ export type MarketplaceTables = {
     pictures: JsonList<Picture>;
     amenities: Generated<Amenity[]>;
     active: Generated<boolean>;
+    /** Unlisted by the operator. */
+    barred: Generated<boolean>;
     created_at: Instant;
   };
   courts: Omit<Court, "surface" | "active"> & {

@@ -16,6 +16,7 @@ export * from "./api/account";
 export * from "./api/alerts";
 export * from "./api/auth";
 export * from "./api/bookings";
+export * from "./api/chat";
 export * from "./api/courts";
 export * from "./api/endpoint";
 export * from "./api/feed";

@@ -1,4 +1,6 @@
 import { z } from "zod";
+import type { Instant } from "../rules/time";
+import { type ChatMessage, newMessage, readMark } from "./chat";
 import type { ErrorReply } from "./endpoint";
 import type { MatchChange } from "./matches";
 import type { UserNotification } from "./notifications";
@@ -19,6 +21,8 @@ export const clientFrames = {
   ping: z.object({}),
   watch: z.object({ topic: publicTopic }),
   unwatch: z.object({ topic: publicTopic }),
+  "message.send": newMessage,
+  "message.read": readMark,
 };
 export type ClientFrames = {
   [Type in keyof typeof clientFrames]: z.output<(typeof clientFrames)[Type]>;
@@ -32,6 +36,10 @@ export type ServerFrames = {
   "notification.new": UserNotification;
   "slots.changed": { venue_id: string };
   "booking.changed": { booking_id: string };
+  "message.new": ChatMessage;
+  /** The reader has seen all that the other member sent until `up_to`. */
+  "message.read": { conversation_id: string; reader_id: string; up_to: Instant; read_at: Instant };
+  "conversation.unread": { conversation_id: string; unread_count: number };
   "match.changed": MatchChange;
   "post.new": { post_id: string };
   "post.deleted": { post_id: string };

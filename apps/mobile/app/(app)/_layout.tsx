@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useLiveBookings } from "@/bookings";
+import { useLiveChat } from "@/chat";
 import { sheetRouteOptions } from "@/components/ui";
 import { useNotifications } from "@/notifications";
 
@@ -8,6 +9,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function Screens() {
   useNotifications();
+  useLiveChat();
   useLiveBookings();
   return (
     <Stack screenOptions={{ headerShown: false }}>

@@ -11,8 +11,12 @@ type PartOfAddress<E extends Endpoint> = { params?: ParamsOf<E>; query?: Partial
 export const keyFor = <E extends Endpoint>(endpoint: E, address: PartOfAddress<E> = {}) =>
   [endpoint.path, address] as readonly unknown[];
 
-export const refresh = <E extends Endpoint>(endpoint: E, address?: PartOfAddress<E>) =>
-  queryClient.invalidateQueries({ queryKey: keyFor(endpoint, address) });
+export async function refresh<E extends Endpoint>(endpoint: E, address?: PartOfAddress<E>) {
+  const queryKey = keyFor(endpoint, address);
+  // Invalidating alone would settle for a first load that began before the change.
+  void queryClient.cancelQueries({ queryKey, type: "active" });
+  await queryClient.invalidateQueries({ queryKey });
+}
 
 export const queryFor = <E extends Endpoint>(endpoint: E, address: Address<E> = {}) =>
   queryOptions({

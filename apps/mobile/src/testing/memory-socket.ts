@@ -1,5 +1,7 @@
 import type { ClientFrames, Frame, ServerFrames } from "@futsal/core";
 import { act } from "@testing-library/react-native";
+import { bearer } from "@/api";
+import { serverNow } from "@/lib/clock";
 
 let current: MemoryWebSocket | undefined;
 
@@ -36,6 +38,11 @@ const deliver = <Type extends keyof ServerFrames>(type: Type, data: ServerFrames
 
 function acknowledge(frame: Frame<ClientFrames>) {
   if (frame.type === "ping") deliver("pong", {});
+  if (frame.type === "message.send") {
+    // In tests, a user's token is their id.
+    const sender_id = bearer.getState().token;
+    deliver("message.new", { ...frame.data, sender_id, sent_at: serverNow(), read_at: null });
+  }
 }
 
 export const memorySocket = {

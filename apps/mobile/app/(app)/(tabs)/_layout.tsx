@@ -1,5 +1,6 @@
 import { Redirect, Tabs } from "expo-router";
 import { useHasEntered, useOwnerLanding, useUser } from "@/auth";
+import { useUnreadBadge } from "@/chat";
 import { tabIcon, useTabBarOptions } from "@/components/ui";
 
 const tab = (title: string, ...icon: Parameters<typeof tabIcon>) => ({
@@ -10,6 +11,7 @@ const tab = (title: string, ...icon: Parameters<typeof tabIcon>) => ({
 export default function TabsByRole() {
   const screenOptions = useTabBarOptions();
   const isOwner = useUser()?.role === "owner";
+  const tabBarBadge = useUnreadBadge();
   useOwnerLanding();
   if (!useHasEntered()) return <Redirect href="/welcome" />;
   return (
@@ -23,7 +25,7 @@ export default function TabsByRole() {
         <Tabs.Screen name="matches" options={tab("Matches", "football")} />
       </Tabs.Protected>
       <Tabs.Screen name="feed" options={tab("Feed", "people")} />
-      <Tabs.Screen name="inbox" options={tab("Inbox", "chatbubbles")} />
+      <Tabs.Screen name="inbox" options={{ ...tab("Inbox", "chatbubbles"), tabBarBadge }} />
     </Tabs>
   );
 }

@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SignedInOnly, useUser } from "@/auth";
+import { IconButton, ListScreen } from "@/components/ui";
+import { useConversation } from "../hooks";
+import { MessageBox } from "./message-box";
+import { Thread } from "./thread";
+
+type ThreadScreenProps = { id: string };
+
+export function ThreadScreen({ id }: ThreadScreenProps) {
+  const { bottom } = useSafeAreaInsets();
+  const user = useUser();
+  const conversation = useConversation(id);
+  const other = conversation?.other_member;
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+      <ListScreen
+        back
+        title={other?.display_name ?? "Chat"}
+        subtitle={conversation?.venue_name ?? undefined}
+        offline={{ message: "No connection. Messages go when it is back." }}
+        actions={
+          other?.id && (
+            <IconButton
+              icon="person-outline"
+              label={`About ${other.display_name}`}
+              onPress={() => router.navigate(`/people/${other.id}`)}
+            />
+          )
+        }
+      >
+        <SignedInOnly reason="read your messages">
+          {user && (
+            <Thread id={id} userId={user.id}>
+              <MessageBox conversationId={id} closed={other?.id === null} />
+            </Thread>
+          )}
+        </SignedInOnly>
+      </ListScreen>
+    </KeyboardAvoidingView>
+  );
+}

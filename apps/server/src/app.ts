@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 import { accountFeature } from "./account";
 import { authFeature, type CodeSender, identify } from "./auth";
 import { applyCharge, type BookingsContext, bookingsFeature } from "./bookings";
+import { chatFeature } from "./chat";
 import { feedFeature } from "./feed";
 import { imagesFeature } from "./images";
 import { applyShare, endMatchOf, matchesFeature } from "./matches";
@@ -90,6 +91,7 @@ function featuresOf(platform: Platform, dependencies: Dependencies): Feature[] {
     venuesFeature(context),
     bookingsFeature(context),
     searchFeature(platform),
+    chatFeature(context),
     matchesFeature(context),
     feedFeature(context),
     accountFeature(context),

@@ -1,5 +1,6 @@
 import { marketplace } from "./0001-marketplace";
 import { search } from "./0002-search";
+import { chat } from "./0003-chat";
 import { matches } from "./0004-matches";
 import { feed } from "./0005-feed";
 import { owner } from "./0007-owner";
@@ -8,6 +9,7 @@ import { owner } from "./0007-owner";
 export const MIGRATIONS: Record<string, string> = {
   "0001-marketplace": marketplace,
   "0002-search": search,
+  "0003-chat": chat,
   "0004-matches": matches,
   "0005-feed": feed,
   "0007-owner": owner,

@@ -1,5 +1,6 @@
 import type { Instant, ServerInfo } from "@futsal/core";
 import type { Insertable, Selectable, Updateable } from "kysely";
+import type { ChatTables } from "./chat";
 import type { FeedTables } from "./feed";
 import type { MarketplaceTables } from "./marketplace";
 import type { MatchTables } from "./matches";
@@ -22,6 +23,7 @@ export type Tables = PlatformTables &
   PeopleTables &
   MarketplaceTables &
   SearchTables &
+  ChatTables &
   MatchTables &
   FeedTables;
 

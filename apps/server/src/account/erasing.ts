@@ -1,5 +1,6 @@
 import { FORMER_USER } from "@futsal/core";
 import { signOutEverywhere } from "../auth";
+import { anonymiseInChat } from "../chat";
 import { anonymiseInFeed } from "../feed";
 import type { Db, Tx } from "../platform";
 
@@ -47,6 +48,7 @@ export const eraseWalkInsOf = ({ db }: Tx, phone: string) =>
 export async function eraseTraces(tx: Tx, userId: string) {
   const { db } = tx;
   await signOutEverywhere(tx, userId);
+  await anonymiseInChat(tx, userId);
   await anonymiseInFeed(tx, userId);
   await eraseCounterNotes(tx, userId);
   await db.deleteFrom("images").where("owner_id", "=", userId).execute();

@@ -1,10 +1,4 @@
-import {
-  amountDue,
-  type Instant,
-  isStanding,
-  PAYMENT_ATTEMPT_MINUTES,
-  plusMinutes,
-} from "@futsal/core";
+import { amountDue, type Instant, isAwaited, isStanding } from "@futsal/core";
 import type { KnownBooking } from "./api";
 
 export const lastCharge = ({ payments = [] }: KnownBooking) =>
@@ -13,9 +7,7 @@ export const lastCharge = ({ payments = [] }: KnownBooking) =>
 /** The attempt whose result is awaited, which for a few minutes stands in the way of another. */
 export function chargeUnderWay(booking: KnownBooking, now: Instant) {
   const charge = lastCharge(booking);
-  const isAwaited =
-    charge?.status === "initiated" && now < plusMinutes(charge.created_at, PAYMENT_ATTEMPT_MINUTES);
-  return isAwaited ? charge : undefined;
+  return charge && isAwaited(charge, now) ? charge : undefined;
 }
 
 /** What the player can pay in the app next: what failed, a deposit that confirms, or the rest. */

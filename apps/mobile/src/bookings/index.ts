@@ -10,3 +10,4 @@ export { MoveScreen } from "./components/plans/move-screen";
 export { RepeatScreen } from "./components/plans/repeat-screen";
 export { BookingStatusBadge } from "./components/status-badge";
 export { useBooking, useLiveBookings } from "./hooks";
+export { gameLabel, whenLabel } from "./labels";

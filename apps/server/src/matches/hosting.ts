@@ -19,6 +19,9 @@ export async function openMatch(
   hostId: string,
   request: NewMatch,
 ) {
+  if (!context.gateway) {
+    throw refused("no_in_app_payment", "Shares are paid in the app, which is not available here");
+  }
   const booking = await lockBooking(context, tx, request.booking_id);
   const { venue_id, starts_at, ends_at, price_npr } = booking;
   if (booking.player_id !== hostId) throw notFound("Booking");

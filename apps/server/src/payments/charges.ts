@@ -1,4 +1,4 @@
-import { type Instant, PAYMENT_ATTEMPT_MINUTES, plusMinutes } from "@futsal/core";
+import { type Instant, isAwaited } from "@futsal/core";
 import { newId, refused, type Tx } from "../platform";
 import type { PaymentRow, PaymentsContext } from "./context";
 import { callGatewayAfterCommit, firstRetryAfter } from "./gateway-calls";
@@ -35,11 +35,7 @@ export const storeCash = (tx: Tx, charge: Charge) =>
 
 /** One attempt at a time, unless the last has gone unanswered for minutes. */
 export function refuseWhilePaying(earlier: PaymentRow[], now: Instant) {
-  const isUnderWay = ({ kind, status, created_at }: PaymentRow) =>
-    kind !== "refund" &&
-    status === "initiated" &&
-    now < plusMinutes(created_at, PAYMENT_ATTEMPT_MINUTES);
-  if (earlier.some(isUnderWay)) {
+  if (earlier.some((payment) => payment.kind !== "refund" && isAwaited(payment, now))) {
     throw refused("payment_under_way", "A payment is still under way. Wait for its result");
   }
 }

@@ -1,6 +1,6 @@
 import type { RefundPolicy } from "./refund";
 import type { Period } from "./slots";
-import { type Instant, plusHours } from "./time";
+import { type Instant, plusHours, plusMinutes } from "./time";
 
 export const BOOKING_STATUSES = [
   "pending",
@@ -53,6 +53,10 @@ export const statusAt = (booking: Staged, now: Instant): BookingStatus =>
 
 export const canCancel = (booking: Staged, by: "player" | "owner", now: Instant) =>
   isStanding({ status: statusAt(booking, now) }) && (by === "owner" || now < booking.starts_at);
+
+/** An attempt with no answer yet, which for a few minutes stands in the way of another. */
+export const isAwaited = (charge: { status: string; created_at: Instant }, now: Instant) =>
+  charge.status === "initiated" && now < plusMinutes(charge.created_at, PAYMENT_ATTEMPT_MINUTES);
 
 export const noShowDeadline = (booking: Period) => plusHours(booking.ends_at, NO_SHOW_WINDOW_HOURS);
 

@@ -1,0 +1,1 @@
+export { MatchListScreen as default } from "@/matches";

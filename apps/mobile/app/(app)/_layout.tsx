@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useLiveBookings } from "@/bookings";
 import { useLiveChat } from "@/chat";
 import { sheetRouteOptions } from "@/components/ui";
+import { useLivePosts } from "@/feed";
 import { useNotifications } from "@/notifications";
 
 // Puts the tabs under a screen that a link opens, for Back to return to.
@@ -11,6 +12,7 @@ export default function Screens() {
   useNotifications();
   useLiveChat();
   useLiveBookings();
+  useLivePosts();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -1,2 +1,3 @@
 export { VenueFinder } from "./components/venue-finder";
 export { VenueLookup } from "./components/venue-lookup";
+export { useSuggestions } from "./hooks";

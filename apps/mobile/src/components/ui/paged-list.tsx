@@ -17,6 +17,11 @@ type PagedListProps<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & 
   empty: ReactNode;
   skeleton?: ReactNode;
   header?: ReactNode;
+  footer?: ReactNode;
+  /** Items ahead of the query's own, such as those not sent yet. */
+  leading?: Item[];
+  /** Runs on a pull, in place of refetching every page. */
+  onPull?: () => unknown;
   keyOf?: (item: Item) => string;
   gap?: number;
   /** Rows reach the screen's edges. */
@@ -32,12 +37,15 @@ export function PagedList<Item extends object>({
   empty,
   skeleton,
   header,
+  footer,
+  leading = [],
+  onPull,
   keyOf,
   gap = 12,
   flush,
   ...list
 }: PagedListProps<Item>) {
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(onPull ?? query.refetch);
   const bottomInset = useBottomInset();
   const gutters = flush ? "" : "px-5";
 
@@ -47,7 +55,7 @@ export function PagedList<Item extends object>({
 
   return (
     <FlashList
-      data={query.data?.pages.flatMap((page) => page.data) ?? []}
+      data={leading.concat(query.data?.pages.flatMap((page) => page.data) ?? [])}
       keyExtractor={keyOf ?? idOf}
       renderItem={({ item, index }) => (
         <View className={gutters} style={{ paddingBottom: gap }}>
@@ -64,7 +72,12 @@ export function PagedList<Item extends object>({
           {query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
         </View>
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={
+        <>
+          <NextPageStatus query={query} />
+          {footer}
+        </>
+      }
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       refreshControl={refreshControl}

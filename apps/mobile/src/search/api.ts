@@ -4,6 +4,8 @@ import { editItems, keptOffline, keyFor, pagesFor, queryClient, queryFor } from 
 import type { Point } from "@/lib/location";
 import { type Filters, paramsOf, sortOf } from "./filters";
 
+const KEPT_SEARCHES = 8;
+
 export type Search = { filters: Filters; here?: Point };
 
 export const resultsQuery = ({ filters, here }: Search) => ({
@@ -24,6 +26,15 @@ export const alternativesQuery = ({ filters, here }: Search) =>
 
 export const suggestionsQuery = (q: string, here?: Point) =>
   queryFor(searchApi.suggestions, { query: { q, ...here } });
+
+/** Each tap on a filter makes a list, and they would crowd bookings out of the device's copy. */
+export function dropOldResults() {
+  const cache = queryClient.getQueryCache();
+  const newestFirst = cache
+    .findAll({ queryKey: keyFor(searchApi.venues), type: "inactive", fetchStatus: "idle" })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  for (const query of newestFirst.slice(KEPT_SEARCHES)) cache.remove(query);
+}
 
 export const showFavourite = (id: string, favourite: boolean) =>
   queryClient.setQueriesData<InfiniteData<Page<VenueCard>>>(

@@ -11,19 +11,10 @@ import {
   nprLabel,
   plusDays,
   relativeDateLabel,
-  VENUE_SORTS,
-  type VenueSort,
 } from "@futsal/core";
-import { DAY_PART_NAMES, startLabel, startsAhead } from "./times";
+import { DAY_PART_NAMES, type DayPart, startLabel, startsAhead } from "./times";
 
 const CEILINGS = [1000, 1200, 1500, 1800, 2000, 2500, 3000];
-
-export const SORT_LABELS: Record<VenueSort, string> = {
-  distance: "Nearest",
-  price: "Cheapest",
-  soonest: "Soonest",
-  name: "Name",
-};
 
 const labelled = <Value>(values: readonly Value[], labelOf: (value: Value) => string) =>
   [...new Set(values)].map((value) => ({ value, label: labelOf(value) }));
@@ -32,7 +23,6 @@ const upTo = (count: number) => Array.from({ length: count }, (_, index) => inde
 
 export const DAY_PARTS = labelled(DAY_PART_NAMES, String);
 export const FORMATS = labelled(COURT_FORMATS, formatLabel);
-export const SORTS = labelled(VENUE_SORTS, (sort) => SORT_LABELS[sort]);
 export const LENGTHS = labelled(upTo(MAX_BOOKING_HOURS + 1).slice(1), (hours) =>
   countLabel(hours, "hour"),
 );
@@ -42,8 +32,8 @@ export function days(now: Instant, chosen: NepalDate = nepalDateOf(now)) {
   return labelled([...week, chosen], (date) => relativeDateLabel(date, now));
 }
 
-export const starts = (now: Instant, date?: NepalDate) =>
-  labelled(startsAhead(date, now), startLabel);
+export const starts = (now: Instant, date?: NepalDate, part?: DayPart) =>
+  labelled(startsAhead(date, now, part), startLabel);
 
 export function ceilings(chosen?: number) {
   const amounts = chosen ? [...CEILINGS, chosen].sort((a, b) => a - b) : CEILINGS;

@@ -7,7 +7,7 @@ import { serverNow } from "@/lib/clock";
 import { restored } from "@/lib/device-store";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
-import { resultsQuery, type Search, showFavourite, suggestionsQuery } from "./api";
+import { dropOldResults, resultsQuery, type Search, showFavourite, suggestionsQuery } from "./api";
 import { useFilters, useStoredFilters } from "./filters";
 import { usePosition } from "./position";
 
@@ -46,7 +46,9 @@ export function useVenueResults(search: Search) {
 
   const isAnswered = results.isSuccess && results.isFetchedAfterMount;
   useEffect(() => {
-    if (isAnswered) prefetchNearDates(search);
+    if (!isAnswered) return;
+    dropOldResults();
+    prefetchNearDates(search);
   }, [isAnswered, search]);
   return results;
 }

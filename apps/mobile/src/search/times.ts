@@ -25,6 +25,9 @@ const WHOLE_DAY = { from: DAY_PARTS.Morning.from, to: DAY_PARTS.Evening.to };
 export const dayPartOf = ({ from, to }: TimeWanted) =>
   DAY_PART_NAMES.find((part) => DAY_PARTS[part].from === from && DAY_PARTS[part].to === to);
 
+export const dayPartAround = ({ from = "" }: TimeWanted) =>
+  DAY_PART_NAMES.find((part) => DAY_PARTS[part].from <= from && from < DAY_PARTS[part].to);
+
 /** The window that holds one start and no other. */
 export function startingAt(hour: number, hours = 1) {
   const end = hour + hours;

@@ -25,6 +25,16 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 jest.mock("@expo/vector-icons/Ionicons", () => () => null);
 
+jest.mock("react-native-maps", () => jest.requireActual<{ maps: object }>("./street-map").maps);
+
+jest.mock("expo-location", () => ({
+  Accuracy: { Balanced: 3 },
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: "undetermined" })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: "denied" })),
+  getLastKnownPositionAsync: jest.fn(async () => null),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
 jest.mock("expo-secure-store", () => {
   const keychain = new Map<string, string>();
   return {

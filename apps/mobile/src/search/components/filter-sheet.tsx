@@ -1,4 +1,4 @@
-import { AMENITIES, AMENITY_LABELS, type Amenity, countLabel, type VenueSort } from "@futsal/core";
+import { AMENITIES, AMENITY_LABELS, type Amenity, countLabel } from "@futsal/core";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
@@ -8,14 +8,14 @@ import { useServerNow } from "@/lib/clock";
 import { AMENITY_ICONS, useAreas } from "@/venues";
 import { resultsQuery, type Search } from "../api";
 import * as choices from "../choices";
-import { type Filters, replaceFilters, sortOf } from "../filters";
-import { askForPosition } from "../position";
-import { ANY_TIME, DAY_PARTS, dayPartOf, exactStartOf, startingAt, withLength } from "../times";
+import { type Filters, replaceFilters } from "../filters";
+import { ANY_TIME, DAY_PARTS, dayPartAround, exactStartOf, startingAt, withLength } from "../times";
 
 type OneOrNoneProps<Value> = {
   label: string;
   options: Choice<Value>[];
   value: Value | undefined;
+  scroll?: boolean;
   onChange: (value: Value | undefined) => void;
 };
 
@@ -24,8 +24,34 @@ function OneOrNone<Value>({ onChange, ...group }: OneOrNoneProps<Value>) {
   const toggle = (value: Value) => onChange(value === group.value ? undefined : value);
   return (
     <Section title={group.label}>
-      <ChipGroup scroll {...group} onChange={toggle} />
+      <ChipGroup {...group} onChange={toggle} />
     </Section>
+  );
+}
+
+type TimeChoiceProps = { draft: Filters; onChange: (change: Filters) => void };
+
+/** A part of the day, which opens into its hours. */
+function TimeChoice({ draft, onChange }: TimeChoiceProps) {
+  const part = dayPartAround(draft);
+  const starts = choices.starts(useServerNow(), draft.date, part);
+  return (
+    <>
+      <OneOrNone
+        label="Time"
+        options={choices.DAY_PARTS}
+        value={part}
+        onChange={(chosen) => onChange(chosen ? DAY_PARTS[chosen] : ANY_TIME)}
+      />
+      {part && starts.length > 0 && (
+        <OneOrNone
+          label="Start at"
+          options={starts}
+          value={exactStartOf(draft)}
+          onChange={(hour) => onChange(hour ? startingAt(hour, draft.hours) : DAY_PARTS[part])}
+        />
+      )}
+    </>
   );
 }
 
@@ -69,11 +95,6 @@ export function FilterSheet({ search: { filters, here }, onClose }: FilterSheetP
   const now = useServerNow();
   const change = (part: Filters) => setDraft({ ...draft, ...part });
 
-  function sortBy(sort: VenueSort | undefined) {
-    change({ sort });
-    if (sort === "distance" && !here) void askForPosition();
-  }
-
   function apply() {
     replaceFilters(draft);
     onClose();
@@ -86,37 +107,32 @@ export function FilterSheet({ search: { filters, here }, onClose }: FilterSheetP
       onClose={onClose}
       footer={
         <View className="flex-row gap-2">
-          <Button variant="secondary" label="Reset" onPress={() => setDraft({})} />
+          <Button
+            variant="secondary"
+            label="Reset"
+            onPress={() => setDraft({ sort: draft.sort })}
+          />
           <Button label={applyLabel} onPress={apply} className="flex-1" />
         </View>
       }
     >
       <OneOrNone
+        scroll
         label="Day"
         options={choices.days(now, filters.date)}
         value={draft.date}
         onChange={(date) => change({ date })}
       />
+      <TimeChoice draft={draft} onChange={change} />
       <OneOrNone
-        label="Part of the day"
-        options={choices.DAY_PARTS}
-        value={dayPartOf(draft)}
-        onChange={(part) => change(part ? DAY_PARTS[part] : ANY_TIME)}
-      />
-      <OneOrNone
-        label="Or start at"
-        options={choices.starts(now, draft.date)}
-        value={exactStartOf(draft)}
-        onChange={(hour) => change(hour === undefined ? ANY_TIME : startingAt(hour, draft.hours))}
-      />
-      <OneOrNone
+        scroll
         label="Length"
         options={choices.LENGTHS}
         value={draft.hours ?? 1}
         onChange={(hours) => change(withLength(draft, hours ?? 1))}
       />
       <OneOrNone
-        label="Most for an hour"
+        label="Highest price for an hour"
         options={choices.ceilings(filters.max_price)}
         value={draft.max_price}
         onChange={(max_price) => change({ max_price })}
@@ -129,18 +145,13 @@ export function FilterSheet({ search: { filters, here }, onClose }: FilterSheetP
       />
       {areas.length > 0 && (
         <OneOrNone
+          scroll
           label="Area"
           options={choices.areas(areas, filters.area)}
           value={draft.area}
           onChange={(area) => change({ area, bounds: undefined })}
         />
       )}
-      <OneOrNone
-        label="Sort by"
-        options={choices.SORTS}
-        value={sortOf(draft, here)}
-        onChange={sortBy}
-      />
       <AmenityChoice value={draft.amenities} onChange={(amenities) => change({ amenities })} />
     </Sheet>
   );

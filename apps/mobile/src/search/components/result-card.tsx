@@ -8,7 +8,7 @@ import { palette } from "@/theme";
 import { openVenue } from "@/venues";
 import { browsedIn, type Filters } from "../filters";
 import { useSetFavourite } from "../hooks";
-import { FreeTimes } from "./free-times";
+import { DayTag, FreeTimes } from "./free-times";
 
 /** Dark enough under the words for a white photo. */
 const SHADE = ["transparent", palette.scrim, palette.night] as const;
@@ -71,11 +71,12 @@ function Heart({ venue: { id, favourite } }: { venue: VenueCard }) {
 type ResultCardProps = { venue: VenueCard; filters: Filters };
 
 export function ResultCard({ venue, filters }: ResultCardProps) {
+  const open = () => openVenue(venue.id, browsedIn(filters));
   return (
     <Card flush role="group" aria-label={venue.name}>
       <Pressable
         role="link"
-        onPress={() => openVenue(venue.id, browsedIn(filters))}
+        onPress={open}
         className="min-h-[132px] justify-end bg-purple-500 active:opacity-80"
       >
         {venue.picture ? (
@@ -83,9 +84,10 @@ export function ResultCard({ venue, filters }: ResultCardProps) {
         ) : (
           <PitchDrawing />
         )}
+        <DayTag venue={venue} />
         <Caption venue={venue} />
       </Pressable>
-      <FreeTimes venue={venue} />
+      <FreeTimes venue={venue} onMore={open} />
       <Heart venue={venue} />
     </Card>
   );

@@ -1,8 +1,10 @@
-import type { VenueCard, VenueSort } from "@futsal/core";
+import type { VenueCard } from "@futsal/core";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { ChipGroup, PagedList, Section, Spinner, Text } from "@/components/ui";
+import { itemsOf } from "@/api";
+import { NextGame } from "@/bookings";
+import { ChipGroup, PagedList, Text } from "@/components/ui";
 import { useAreas } from "@/venues";
 import type { Search } from "../api";
 import * as choices from "../choices";
@@ -11,22 +13,15 @@ import type { VenueResults } from "../hooks";
 import { usePosition } from "../position";
 import { NoMatches } from "./no-matches";
 import { ResultCard, ResultSkeletons } from "./result-card";
+import { SortHeading } from "./sort-heading";
 import { ViewedVenues } from "./viewed-venues";
-
-const ORDERS: Record<VenueSort | "match", string> = {
-  match: "Best match first",
-  distance: "Nearest first",
-  price: "Cheapest first",
-  soonest: "Soonest first",
-  name: "Venues A to Z",
-};
 
 function AreaQuestion() {
   const areas = useAreas();
   const { status } = usePosition();
   if (status === "found" || status === "unasked" || areas.length === 0) return null;
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-3">
       <Text variant="small" tone="muted">
         Location is off.{" "}
         <Text variant="small" weight="bold">
@@ -50,29 +45,30 @@ export function ResultList({ search, results }: ResultListProps) {
   const { filters, here } = search;
   const list = useRef<FlashListRef<VenueCard>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
+  const hasVenues = itemsOf(results.data).length > 0;
   const isOutdated = results.isPlaceholderData;
 
   return (
     <PagedList
       ref={list}
       query={results}
+      flush
+      gap={0}
       header={
-        <View className="-my-1 gap-3">
+        <View className="px-5">
+          <NextGame className="mt-3" />
           {!(filters.area ?? filters.q ?? filters.bounds) && <AreaQuestion />}
-          <Section
-            title={ORDERS[sortOf(filters, here) ?? "match"]}
-            action={<View className="h-4 justify-center">{isOutdated && <Spinner />}</View>}
-          />
+          {hasVenues && <SortHeading search={search} busy={isOutdated} />}
         </View>
       }
       renderItem={(venue) => (
-        <View className={isOutdated ? "opacity-50" : "opacity-100"}>
+        <View className={`px-5 pb-3 ${isOutdated ? "opacity-50" : "opacity-100"}`}>
           <ResultCard venue={venue} filters={filters} />
         </View>
       )}
       skeleton={<ResultSkeletons count={3} />}
       empty={isOutdated ? <ResultSkeletons count={3} /> : <NoMatches search={search} />}
-      {...(results.isLoadingError && { ListFooterComponent: <ViewedVenues className="p-5" /> })}
+      {...(results.isLoadingError && { ListFooterComponent: <ViewedVenues className="px-5" /> })}
     />
   );
 }

@@ -16,6 +16,8 @@ import { useSuggestions } from "../hooks";
 import { forgetSearches, identityOf, type Searched, useRecents } from "../recents";
 
 const POPULAR_AREAS = 8;
+/** More would push every venue under the keyboard. */
+const SUGGESTED_AREAS = 3;
 
 const ICONS: Record<Searched["kind"], IconName> = {
   text: "time-outline",
@@ -115,7 +117,7 @@ export function Suggestions({ text, onPick }: PickProps & { text: string }) {
           </>
         ) : (
           <>
-            <Areas title="Areas" areas={areas} onPick={onPick} />
+            <Areas title="Areas" areas={areas.slice(0, SUGGESTED_AREAS)} onPick={onPick} />
             <Venues venues={venues} onPick={onPick} />
             <Button
               variant="secondary"

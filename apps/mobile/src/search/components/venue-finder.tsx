@@ -15,7 +15,7 @@ function SearchPill() {
       role="button"
       aria-label="Search venues"
       onPress={() => router.navigate("/search")}
-      className="min-h-11 flex-1 flex-row items-center gap-2 rounded-full border border-line bg-sunken px-3.5 active:opacity-70"
+      className="min-h-11 flex-1 flex-row items-center gap-2 rounded-full border border-line bg-sunken pl-3.5 pr-1 active:opacity-70"
     >
       <Icon name="search" size={16} />
       <Text variant="small" tone="muted" numberOfLines={1} className="flex-1">

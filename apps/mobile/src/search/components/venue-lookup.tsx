@@ -53,7 +53,10 @@ export function VenueLookup() {
     Keyboard.dismiss();
     rememberSearch(search);
     if (search.kind === "venue") return openVenue(search.id, browsedIn(filters));
-    changeFilters({ ...ANYWHERE, [search.kind === "area" ? "area" : "q"]: search.name });
+    // New text puts its best match first, whatever the order was.
+    const where =
+      search.kind === "area" ? { area: search.name } : { q: search.name, sort: undefined };
+    changeFilters({ ...ANYWHERE, ...where });
     router.dismissTo("/");
   }
 

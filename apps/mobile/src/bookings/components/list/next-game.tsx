@@ -66,14 +66,14 @@ function BookAgainRow({ venue, slot }: Offer) {
 const refreshUsual = () => refresh(bookingsApi.usual);
 
 /** Home's shortcuts for a regular: the next ticket, and the next free turn of the usual slot. */
-export function NextGame() {
+export function NextGame({ className = "" }: { className?: string }) {
   const game = itemsOf(useUpcomingBookings().data).find(isStanding);
   const usual = useQuery({ ...queryFor(bookingsApi.usual), enabled: useIsPlayer() }).data;
   const hasNotices = useHasPurchaseNotices();
   useRefetchOnFocus(refreshUsual);
   if (!game && !usual && !hasNotices) return null;
   return (
-    <View className="gap-3">
+    <View className={`gap-3 ${className}`}>
       {hasNotices && <PurchaseNotices />}
       {(game || usual) && (
         <View className="overflow-hidden rounded-control">

@@ -17,6 +17,7 @@ import { Card, Icon, Row, RowGroup, Section, Text, ValueRow } from "@/components
 import { useServerNow } from "@/lib/clock";
 import { AMENITY_ICONS } from "../../amenity-icons";
 import { VenueMap } from "../map/venue-map";
+import { MessageOwner } from "./message-owner";
 
 type AboutProps = { venue: Venue };
 
@@ -91,6 +92,7 @@ export function AboutTab({ venue }: AboutProps) {
         />
         <Row icon="location-outline" label={venue.name} detail={venue.address} />
       </Card>
+      <MessageOwner venue={venue} />
       {courts.length > 0 && (
         <RowGroup title="Courts">
           {courts.map((court) => (

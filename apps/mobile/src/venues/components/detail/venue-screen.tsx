@@ -3,11 +3,9 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { isRefusal, useRefetchOnFocus } from "@/api";
-import { useUser, withSignIn } from "@/auth";
 import {
   DetailScreen,
   EmptyCard,
-  IconButton,
   QueryView,
   ScreenScroll,
   Skeleton,
@@ -18,6 +16,7 @@ import type { Browsed } from "../../browsing";
 import { useVenue } from "../../hooks";
 import { SlotsTab } from "../slots/slots-tab";
 import { AboutTab } from "./about-tab";
+import { MessageOwner } from "./message-owner";
 import { PhotoStrip } from "./photo-strip";
 import { RefundsTab } from "./refunds-tab";
 
@@ -48,18 +47,6 @@ function VenueTabs({ venue, onRefresh, ...browsed }: VenueTabsProps) {
   );
 }
 
-function MessageOwner({ venue }: { venue: Venue }) {
-  if (useUser()?.id === venue.owner_id) return null;
-  const openChat = () => router.navigate(`/chat/new?venue_id=${venue.id}`);
-  return (
-    <IconButton
-      icon="chatbubble-ellipses-outline"
-      label="Message owner"
-      onPress={() => withSignIn("message the owner", openChat)}
-    />
-  );
-}
-
 function VenueGone() {
   return (
     <DetailScreen>
@@ -86,7 +73,7 @@ export function VenueScreen({ id, ...browsed }: VenueScreenProps) {
       scroll={false}
       title={data?.name}
       subtitle={data && `${data.area} · ${countLabel(data.courts.length, "court")}`}
-      actions={data && <MessageOwner venue={data} />}
+      actions={data && <MessageOwner compact venue={data} />}
       offline={{ message: "Booking needs a connection.", updatedAt: query.dataUpdatedAt }}
     >
       <QueryView

@@ -28,31 +28,40 @@ type MapProps = Pick<MapLayerProps, "chosenId" | "here" | "still" | "onPinMove">
   whenMoved?: (bounds: MapBounds) => ReactNode;
 };
 
-function useViewport(size: Size, focus: Point[], startOn?: MapBounds) {
-  const aim = focus.map(({ lat, lng }) => [lat, lng]).join();
-  const aimed = () => ({ aim, view: viewAround(focus, size), moved: false });
-  const [camera, setCamera] = useState(() =>
-    startOn ? { ...aimed(), view: viewOf(startOn, size) } : aimed(),
-  );
-  if (aim !== camera.aim) setCamera(aim ? aimed() : { ...camera, aim });
+type SizedMapProps = MapProps & { size: Size };
 
-  const move = (change: (view: Viewport) => Viewport) =>
-    setCamera((last) => ({ ...last, view: change({ ...last.view, ...size }), moved: true }));
-  return { view: { ...camera.view, ...size }, moved: camera.moved, move };
+function useViewport({ size, focus, startOn }: SizedMapProps) {
+  const aim = focus.map(({ lat, lng }) => [lat, lng]).join();
+  const [lastAim, setLastAim] = useState(aim);
+  const [view, setView] = useState(startOn ? viewOf(startOn, size) : viewAround(focus, size));
+  const [moved, setMoved] = useState(false);
+  if (aim !== lastAim) {
+    setLastAim(aim);
+    setMoved(false);
+    if (aim) setView(viewAround(focus, size));
+  }
+
+  function move(change: (view: Viewport) => Viewport) {
+    setView((last) => change({ ...last, ...size }));
+    setMoved(true);
+  }
+  const centreOn = ({ lat, lng }: Point) => setView({ ...view, lat, lng });
+  return { view: { ...view, ...size }, moved, move, centreOn };
 }
 
-function SizedMap(props: MapProps & { size: Size }) {
-  const { pins, focus, startOn, size, onChoose, whenMoved, ...layer } = props;
-  const { view, moved, move } = useViewport(size, focus, startOn);
+function SizedMap(props: SizedMapProps) {
+  const { pins, size, onChoose, whenMoved, ...layer } = props;
+  const { view, moved, move, centreOn } = useViewport(props);
   const rankOf = (pin: MapPin) => (pin.id === layer.chosenId ? 0 : (pin.price_npr ?? 0));
   const ranked = [...pins].sort((a, b) => rankOf(a) - rankOf(b));
   const zoom = (factor: number) => move((from) => zoomedBy(from, factor));
 
   /** Zooms in until a crowd parts. Venues that share one spot are chosen in turn. */
-  function open({ members }: Crowd<MapPin>) {
+  function open({ lead, members }: Crowd<MapPin>) {
     if (members.length > 1 && view.scale < STREET_SCALE) {
       return move(() => viewAround(members, size, Math.min(view.scale * 6, STREET_SCALE)));
     }
+    centreOn(lead);
     const ids = members.map(({ id }) => id).sort();
     onChoose?.(ids[(ids.findIndex((id) => id === layer.chosenId) + 1) % ids.length]);
   }

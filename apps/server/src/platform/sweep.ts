@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
+import { logFailure } from "./database/outage";
 import { transact, type Tx } from "./database/transaction";
 import type { Platform } from "./feature";
 
@@ -12,7 +13,7 @@ export type Chore = () => Promise<unknown>;
 
 export async function runChores(chores: Chore[], log: Logger) {
   for (const chore of chores) {
-    await chore().catch((err) => log.error({ err }, "a chore of the sweep failed"));
+    await chore().catch((err) => logFailure(log, err, "a chore of the sweep failed"));
   }
 }
 

@@ -13,7 +13,7 @@ import {
 } from "@futsal/core";
 import { WebSocket } from "ws";
 
-type Input<E extends Endpoint> = {
+export type Input<E extends Endpoint> = {
   params?: ParamsOf<E>;
   query?: SentQuery<E>;
   body?: SentBody<E> | FormData;

@@ -1,7 +1,8 @@
 import { once } from "node:events";
-import { authApi, bookingsApi, imagesApi, serverApi } from "@futsal/core";
+import { authApi, bookingsApi, serverApi } from "@futsal/core";
 import sharp from "sharp";
 import { expect } from "vitest";
+import { uploadPicture } from "../../feed/__tests__/fixtures";
 import { administer, at, book, bookingBody, createClient, openVenue } from "../../testing";
 import { fromToday } from "../../testing/command";
 import { startHttpProvider } from "../../testing/providers";
@@ -54,12 +55,9 @@ test("wrong codes count together, whichever process hears them", async () => {
 
 test("a picture stored by one process is served by another", async () => {
   const { one, other } = await startPair();
-  const green = sharp({ create: { width: 40, height: 30, channels: 3, background: "green" } });
-  const body = new FormData();
-  body.set("file", new Blob([await green.png().toBuffer()]));
-  const { url } = await (await one.signUp("player")).call(imagesApi.upload, { body });
+  const { url } = await uploadPicture(await one.signUp("player"));
   const served = await (await fetch(other.url + url)).arrayBuffer();
-  expect(await sharp(served).metadata()).toMatchObject({ width: 40, height: 30 });
+  expect(await sharp(served).metadata()).toMatchObject({ width: 60, height: 40 });
 });
 
 test("two sweeps at once expire each hold once", async () => {

@@ -2,6 +2,7 @@ import type { Instant } from "@futsal/core";
 import type { Platform } from "../feature";
 import { type Announcement, publish } from "../socket/announcements";
 import type { Db } from "./database";
+import { logFailure } from "./outage";
 
 export type Tx = {
   /** Inside a transaction, query through this alone: the embedded engine has one connection. */
@@ -34,7 +35,9 @@ export async function transact<Result>(
   const result = await (db.isTransaction ? run(db) : db.transaction().execute(run));
 
   await Promise.all(
-    tasks.map((task) => task().catch((err) => log.error({ err }, "a task after a commit failed"))),
+    tasks.map((task) =>
+      task().catch((err) => logFailure(log, err, "a task after a commit failed")),
+    ),
   );
   return result;
 }

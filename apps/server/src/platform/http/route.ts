@@ -67,7 +67,7 @@ function checkAccess(access: Access, viewer: Viewer | null) {
   if (access !== "user" && access !== viewer.role) throw wrongRole(`Only ${access}s can do this`);
 }
 
-function keyOf({ headers, viewer, url, body }: FastifyRequest): RequestKey | undefined {
+function keyOf({ headers, viewer, url }: FastifyRequest, body: unknown): RequestKey | undefined {
   const key = headers["idempotency-key"];
   if (typeof key !== "string" || !viewer) return undefined;
   return { user_id: viewer.id, key, fingerprint: digestOf(JSON.stringify([url, body])) };
@@ -85,8 +85,10 @@ export function route<E extends Endpoint>(
       schema: schemaOf(endpoint),
       onRequest: async (request) => checkAccess(endpoint.access, request.viewer),
       async handler(request) {
-        const { viewer, params, query, body } = request;
-        const key = endpoint.idempotent && keyOf(request);
+        const { viewer, params, query } = request;
+        // A body that the endpoint does not declare was never validated.
+        const body = endpoint.body && request.body;
+        const key = endpoint.idempotent && keyOf(request, body);
         const result = await handle({ viewer, params, query, body, key, request } as Call<E>);
         return endpoint.pageOf ? result : { data: endpoint.data ? result : null };
       },

@@ -20,6 +20,7 @@ import { speakZod } from "./schemas";
 import { serveWebApp } from "./web-app";
 
 const MAX_BODY_BYTES = 256 * 1024;
+const MAX_UPLOAD_MS = 5 * 60_000;
 
 // Far fewer than the pages get, since every reply crosses a slow connection and none is a page.
 const API_HEADERS = {
@@ -81,6 +82,7 @@ export async function createHttpServer(platform: Platform, options: HttpOptions)
     loggerInstance: platform.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MAX_UPLOAD_MS,
     frameworkErrors: sendFailure,
     trustProxy: options.trustProxy,
     // A request that arrives on an open connection during a shutdown is still served.

@@ -11,6 +11,11 @@ const HEARTBEAT_MS = 30_000;
 
 export const acceptWebSockets = (server: FastifyInstance) =>
   server.register(websocket, {
+    // These are the client's faults, such as a frame over the limit.
+    errorHandler(error, socket, { log }) {
+      log.info(`a socket was dropped: ${error.message}`);
+      socket.terminate();
+    },
     options: {
       maxPayload: MAX_FRAME_BYTES,
       // The other subprotocol on offer is the token, which must not be echoed.

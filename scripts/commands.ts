@@ -10,11 +10,12 @@ export const announce = (step: string) => console.error(`› ${step}`);
 
 const require = createRequire(inRepo("apps/mobile/package.json"));
 
-/** Runs a package's command with this Node, which needs no shell on any system. */
+/** Runs a package's first command with this Node, which needs no shell on any system. */
 export function startTool(name: string, args: string[], options: SpawnOptions = {}) {
   const manifest = require.resolve(`${name}/package.json`);
   const { bin } = require(manifest);
-  const script = path.join(manifest, "..", typeof bin === "string" ? bin : bin[name]);
+  const [command] = typeof bin === "string" ? [bin] : Object.values(bin);
+  const script = path.join(manifest, "..", String(command));
   return spawn(process.execPath, [script, ...args], {
     cwd: inRepo(),
     stdio: "inherit",

@@ -1,5 +1,5 @@
 import { authApi, serverApi } from "@futsal/core";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getItemAsync } from "expo-secure-store";
 import { aUser, noAnswer, refusal, renderInApp, server, signInAs } from "@/testing";
@@ -8,8 +8,8 @@ import { currentUser, SignInScreen, withSignIn } from "..";
 const LIVE = { mode: "live", sign_in_channels: ["sms", "email"], sample_accounts: [] };
 const session = { token: "secret", user: aUser() };
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name) => fireEventAsync.press(await screen.findByRole("button", { name }));
+const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const signedIn = () => waitFor(() => expect(currentUser()).toEqual(session.user));
 const lastAnswer = () => server.callsTo(authApi.verify).at(-1).body;
 

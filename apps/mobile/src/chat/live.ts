@@ -14,8 +14,9 @@ function editThread(id: string, edit: PageEdit) {
 
 function addMessage(message: ChatMessage) {
   const known = itemsOf(queryClient.getQueryData(threadQuery(message.conversation_id).queryKey));
-  if (!known.some(({ id }) => id === message.id))
-    editThread(message.conversation_id, (page, index) => (index ? page : [message, ...page]));
+  // The answer to a resend may be for a message that is here already, or on an older page.
+  if (known.some(({ id, sent_at }) => id === message.id || sent_at > message.sent_at)) return;
+  editThread(message.conversation_id, (page, index) => (index ? page : [message, ...page]));
 }
 
 function markRead({ conversation_id, reader_id, up_to, read_at }: ServerFrames["message.read"]) {

@@ -15,6 +15,11 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 // FlashList's own setup gives it sizes, but also swaps it for a component that it no longer exports.
 jest.unmock("@shopify/flash-list");
 
+jest.mock("expo", () => ({
+  ...jest.requireActual<object>("expo"),
+  isRunningInExpoGo: () => false,
+}));
+
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
 jest.mock("@react-native-community/datetimepicker", () => ({

@@ -3,7 +3,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQuery } from "@tanstack/react-query";
 import { renderHook, waitFor } from "@testing-library/react-native";
 import { InApp, noAnswer, page, server } from "@/testing";
-import { itemsOf, keptOffline, openOfflineCache, pagesFor, queryClient, queryFor, refresh } from "..";
+import {
+  itemsOf,
+  keptOffline,
+  openOfflineCache,
+  pagesFor,
+  queryClient,
+  queryFor,
+  refresh,
+} from "..";
 
 test("a refresh outdates a first load that is still on its way", async () => {
   server.answer(authApi.me, () => new Promise(() => undefined));

@@ -9,7 +9,8 @@ const LIVE = { mode: "live", sign_in_channels: ["sms", "email"], sample_accounts
 const session = { token: "secret", user: aUser() };
 
 const press = async (name) => fireEventAsync.press(await screen.findByRole("button", { name }));
-const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
+const type = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const signedIn = () => waitFor(() => expect(currentUser()).toEqual(session.user));
 const lastAnswer = () => server.callsTo(authApi.verify).at(-1).body;
 

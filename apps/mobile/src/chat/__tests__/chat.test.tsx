@@ -66,7 +66,11 @@ test("messages written offline wait, then go once and in order", async () => {
 
 test("a thread is in Nepal time, and marks go both ways", async () => {
   const me = aUser().id;
-  const [later, seen, theirs] = [message("C", me, 17), message("B", me, 16), message("A", "bikash")];
+  const [later, seen, theirs] = [
+    message("C", me, 17),
+    message("B", me, 16),
+    message("A", "bikash"),
+  ];
   await openThread([later, seen, theirs]);
   expect(screen.getByText(/, 6:00 pm$/)).toBeOnTheScreen();
   expect(framesOf("message.read")).toMatchObject([{ data: { up_to: theirs.sent_at } }]);

@@ -47,11 +47,10 @@ function Draft({ conversationId }: Pick<MessageBoxProps, "conversationId">) {
           multiline
           aria-label="Message"
           placeholder="Write a message"
-          placeholderTextColor={colors.muted}
           cursorColor={colors.action}
           value={draft}
           onChangeText={setDraft}
-          className="max-h-32 min-h-11 flex-1 rounded-card bg-sunken px-4 py-2.5 font-regular text-[16px] text-ink web:outline-action web:[field-sizing:content]"
+          className="max-h-32 min-h-11 flex-1 rounded-card bg-sunken px-4 py-2.5 font-regular text-[16px] text-ink placeholder:text-muted web:outline-action web:[field-sizing:content]"
         />
         <IconButton icon="send" label="Send" variant="primary" disabled={!body} onPress={send} />
       </View>

@@ -15,7 +15,7 @@ function pentagon(radius: number) {
 function ball(color: string, radius: number) {
   const panels = FIFTHS.map(
     (degrees) => `<g transform="rotate(${degrees})">
-      <path d="M0,-34 V-66 M30,-88 L74,-56"/>
+      <path d="M0,-34 V-66"/>
       <g transform="translate(0,-98) rotate(180)">${pentagon(32)}</g>
     </g>`,
   );

@@ -13,8 +13,12 @@ export function syncClock(serverTime: unknown) {
     phoneClock.setState({ behindMs });
 }
 
+/** What the server's clock showed at a time that was read from the phone's. */
+export const onServerClock = (phoneMs: number): Instant =>
+  toInstant(phoneMs + phoneClock.getState().behindMs);
+
 /** The time by the server's clock, however the phone's is set. */
-export const serverNow = (): Instant => toInstant(Date.now() + phoneClock.getState().behindMs);
+export const serverNow = () => onServerClock(Date.now());
 
 export function useServerNow(everyMs = 30_000) {
   const [now, setNow] = useState(serverNow);

@@ -1,5 +1,5 @@
 export { Avatar } from "./avatar";
-export { BackButton, goBack, useGoBack } from "./back-button";
+export { BackButton, goBack } from "./back-button";
 export { Badge, type BadgeTone, CountBadge } from "./badge";
 export { Button } from "./button";
 export { Card } from "./card";

@@ -1,5 +1,5 @@
-import { inNepal, toInstant } from "@futsal/core";
-import { useServerNow } from "@/lib/clock";
+import { inNepal } from "@futsal/core";
+import { onServerClock, useServerNow } from "@/lib/clock";
 import { useConnection } from "@/lib/connection";
 import { Ground } from "./ground";
 import { Icon } from "./icon";
@@ -36,6 +36,6 @@ export function OfflineNotice({ message, updatedAt, className = "" }: OfflineNot
 
 function DataAge({ updatedAt }: { updatedAt: number }) {
   const now = useServerNow();
-  const fetchedAt = toInstant(Math.min(updatedAt, Date.parse(now)));
-  return ` Updated ${inNepal(fetchedAt).from(now)}.`;
+  const fetchedAt = onServerClock(updatedAt);
+  return ` Updated ${inNepal(fetchedAt < now ? fetchedAt : now).from(now)}.`;
 }

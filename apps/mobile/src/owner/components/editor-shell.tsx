@@ -26,7 +26,9 @@ export function EditorShell<Values extends FieldValues, Parsed>({
   children,
   ...header
 }: EditorShellProps<Values, Parsed>) {
-  const { errors, dirtyFields, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty, isValid, isSubmitted, isSubmitting } = useFormState({
+    control: form.control,
+  });
   const isUploading = useIsMutating(EDITOR_UPLOAD) > 0;
   const [outcome, setOutcome] = useState<"saved" | "has_bookings">();
 
@@ -39,8 +41,7 @@ export function EditorShell<Values extends FieldValues, Parsed>({
       },
     ),
   );
-  const fieldProblem =
-    Object.keys(errors).length > 0 ? "Check the fields marked in red" : undefined;
+  const fieldProblem = isSubmitted && !isValid ? "Check the fields marked in red" : undefined;
 
   return (
     <FormScreen
@@ -61,9 +62,7 @@ export function EditorShell<Values extends FieldValues, Parsed>({
           onCleared={save}
         />
       )}
-      <DiscardGuard
-        when={Object.keys(dirtyFields).length > 0 && !isSubmitting && outcome !== "saved"}
-      />
+      <DiscardGuard when={isDirty && !isSubmitting && outcome !== "saved"} />
     </FormScreen>
   );
 }

@@ -21,7 +21,7 @@ export function NotYours({ title, message }: NotYoursProps) {
 type OwnVenueProps = {
   id: string;
   title: string;
-  /** Waits for the server, so that a form never starts from an old copy and saves it back. */
+  /** Asks the server first, so that a form does not start from the copy on the device. */
   fresh?: boolean;
   children: (venue: Venue) => ReactNode;
 };

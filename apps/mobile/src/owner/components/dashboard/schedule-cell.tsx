@@ -24,8 +24,10 @@ function faceOfBooking({ name, status, due_npr }: ScheduledBooking): Face {
     : { look: "paid", title, note: "Paid" };
 }
 
-function faceOf({ booking, block, price_npr }: ScheduleSlot, onSale: boolean): Face {
-  if (booking) return faceOfBooking(booking);
+function faceOf({ starts_at, booking, block, price_npr }: ScheduleSlot, onSale: boolean): Face {
+  if (booking?.starts_at === starts_at) return faceOfBooking(booking);
+  // An amount repeated in each hour would read as due for each.
+  if (booking) return { ...faceOfBooking(booking), note: `to ${hourLabel(booking.ends_at)}` };
   if (block) return { look: "blocked", title: "Blocked", note: block.reason ?? undefined };
   return onSale
     ? { look: "free", title: "Free", note: nprLabel(price_npr) }

@@ -14,7 +14,11 @@ const MAX_SUGGESTIONS = 3;
 type Place = Point & { label: string; area: string };
 
 function PlaceSuggestions({ text, onPick }: { text: string; onPick: (place: Place) => void }) {
-  const q = text.trim().slice(0, MAX_SEARCH_LENGTH);
+  // Only the part being typed, since no known place matches a whole new address.
+  const q = text
+    .slice(text.lastIndexOf(",") + 1)
+    .trim()
+    .slice(0, MAX_SEARCH_LENGTH);
   const { data } = useQuery({
     ...queryFor(searchApi.suggestions, { query: { q } }),
     enabled: q.length > 1,

@@ -1,0 +1,28 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { refusal, renderInApp } from "@/testing";
+import { QueryView, Text } from "..";
+
+const renderQuery = (query) =>
+  renderInApp(<QueryView query={query}>{(data) => <Text>{data}</Text>}</QueryView>);
+
+test("a skeleton gains a spinner once the call is slow", () => {
+  jest.useFakeTimers();
+  renderQuery({ isFetching: true });
+  expect(screen.queryByText("Still loading…")).toBeNull();
+  act(() => jest.advanceTimersByTime(3000));
+  expect(screen.getByText("Still loading…")).toBeOnTheScreen();
+});
+
+test("a failure gives its reason and a way to retry", () => {
+  const refetch = jest.fn();
+  renderQuery({ error: refusal(404, "not_found", "Venue not found"), refetch });
+  fireEvent.press(screen.getByRole("button", { name: "Retry" }));
+  expect(screen.getByText("Venue not found")).toBeOnTheScreen();
+  expect(refetch).toHaveBeenCalledTimes(1);
+});
+
+test("data stays on screen when a later fetch fails", () => {
+  renderQuery({ data: "Himal Arena", error: new Error("lost") });
+  expect(screen.getByText("Himal Arena")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});

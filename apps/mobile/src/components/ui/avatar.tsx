@@ -4,7 +4,9 @@ import { StyleSheet, Text, View } from "react-native";
 type AvatarProps = { name: string; uri?: string | null; size?: number };
 
 function initialsOf(name: string) {
-  const words = name.trim().split(/\s+/).slice(0, 2);
+  // Two Devanagari initials would join up and read as a word.
+  const count = /[\u0900-\u097f]/.test(name) ? 1 : 2;
+  const words = name.trim().split(/\s+/).slice(0, count);
   return words
     .map((word) => Array.from(word)[0])
     .join("")

@@ -44,7 +44,7 @@ export function TextBox({
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 px-3.5 py-3 font-regular text-[16px] text-ink web:outline-none ${input.multiline ? "min-h-28" : "min-h-12"}`}
+          className={`min-w-0 flex-1 px-3.5 py-3 font-regular text-[16px] text-ink web:outline-none web:placeholder:text-muted ${input.multiline ? "min-h-28" : "min-h-12"}`}
         />
       </View>
     </Field>

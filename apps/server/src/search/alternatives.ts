@@ -13,7 +13,7 @@ import {
   type SearchAlternative,
   type VenueFilters,
 } from "@futsal/core";
-import { cheapestOffer } from "./find";
+import { cheapestOffer } from "./free-slots";
 import { runSearch, type SearchContext } from "./service";
 
 const MAX_ALTERNATIVES = 4;

@@ -2,7 +2,9 @@ import { Mutex } from "async-mutex";
 import type { Db } from "../platform";
 import { Areas } from "./areas";
 import type { ReadTakenHours } from "./free-slots";
+import { outwardWalk, type Position } from "./geography";
 import { type Listing, toListing } from "./listing";
+import { compareText } from "./order";
 import * as queries from "./queries";
 import { TextIndex } from "./text/text-index";
 
@@ -23,8 +25,22 @@ export class Catalogue {
 
   readonly #catchingUp = new Mutex();
   #version = 0;
+  #byName: Listing[] | undefined;
+  #nearestFirst: ((origin: Position) => Iterable<Listing>) | undefined;
 
   constructor(private readonly db: Db) {}
+
+  byName() {
+    this.#byName ??= [...this.listings.values()].sort((a, b) =>
+      compareText(a.sortName, b.sortName),
+    );
+    return this.#byName;
+  }
+
+  nearestFirst(origin: Position) {
+    this.#nearestFirst ??= outwardWalk([...this.listings.values()]);
+    return this.#nearestFirst(origin);
+  }
 
   /**
    * Works an answer out from the copy, and once more if the copy turns out to have been behind.
@@ -59,6 +75,7 @@ export class Catalogue {
   }
 
   #apply(changes: Change[]) {
+    if (changes.length === 0) return;
     const gone = new Set(changes.flatMap((change) => this.listings.get(change.venue_id) ?? []));
     const added = changes.flatMap(({ venue, courts }) =>
       venue && courts.length > 0 ? toListing(venue, courts) : [],
@@ -72,6 +89,8 @@ export class Catalogue {
       this.text.add(listing);
     }
     this.areas.replace(gone, added);
-    this.#version = changes.at(-1)?.version ?? this.#version;
+    this.#byName = undefined;
+    this.#nearestFirst = undefined;
+    this.#version = changes.at(-1)!.version;
   }
 }

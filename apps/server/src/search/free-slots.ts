@@ -12,6 +12,9 @@ export type ReadTakenHours = (courtIds: string[], stretches: Stretch[]) => Promi
 export type Offer = { court: ListedCourt; start: number; price: number };
 export type Prospect = { listing: Listing; offers: Offer[] };
 
+export const cheapestOffer = ({ offers }: Prospect) =>
+  offers.reduce((best, offer) => (offer.price < best!.price ? offer : best), offers[0]);
+
 /** The wished starts that any of these venues sells, in runs that each fit one stretch. */
 function* runsOfStarts(prospects: Prospect[], wish: Wish) {
   let run: number[] = [];

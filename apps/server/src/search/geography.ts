@@ -1,26 +1,27 @@
 import type { MapBounds } from "@futsal/core";
+import { around, distance } from "geokdbush";
+import KDBush from "kdbush";
 
-const EARTH_RADIUS_M = 6_371_000;
+const PLACES_PER_LEAF = 16;
+const FIRST_RING = 48;
 
-type Position = { lat: number; lng: number };
-/** A position on a sphere of radius 1, from which distances need little trigonometry. */
-export type SpherePoint = { x: number; y: number; z: number };
+export type Position = { lat: number; lng: number };
 
-const radians = (degrees: number) => (degrees * Math.PI) / 180;
-
-export const onSphere = ({ lat, lng }: Position): SpherePoint => ({
-  x: Math.cos(radians(lat)) * Math.cos(radians(lng)),
-  y: Math.cos(radians(lat)) * Math.sin(radians(lng)),
-  z: Math.sin(radians(lat)),
-});
-
-export function metresBetween(a: SpherePoint, b: SpherePoint) {
-  const x = a.x - b.x;
-  const y = a.y - b.y;
-  const z = a.z - b.z;
-  const halfChord = Math.sqrt(x * x + y * y + z * z) / 2;
-  return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, halfChord)));
-}
+export const metresBetween = (a: Position, b: Position) =>
+  Math.round(1000 * distance(a.lng, a.lat, b.lng, b.lat));
 
 export const isWithin = ({ lat, lng }: Position, { south, west, north, east }: MapBounds) =>
   lat >= south && lat <= north && lng >= west && lng <= east;
+
+/** Indexes places, and returns a walk through them that costs only as much as is taken of it. */
+export function outwardWalk<Place extends Position>(places: Place[]) {
+  const tree = new KDBush(places.length, PLACES_PER_LEAF);
+  for (const { lng, lat } of places) tree.add(lng, lat);
+  tree.finish();
+
+  return function* nearestFirst({ lng, lat }: Position) {
+    for (let passed = 0, ring = FIRST_RING; passed < places.length; passed = ring, ring *= 6) {
+      for (const place of around(tree, lng, lat, ring).slice(passed)) yield places[place]!;
+    }
+  };
+}

@@ -1,6 +1,5 @@
 import { type CourtFormat, type OpenHours, openSpan, priceOfHour, WEEKDAYS } from "@futsal/core";
 import type { Row } from "../platform";
-import { onSphere } from "./geography";
 import { latinWords } from "./text/romanize";
 import { nameKey } from "./text/words";
 
@@ -49,7 +48,6 @@ export const toListing = (venue: Row<"venues">, courts: Row<"courts">[]) => ({
   picture: venue.pictures[0] ?? null,
   courts: courts.map(listCourt),
   gridHours: gridHoursOf(venue.open_hours),
-  point: onSphere(venue),
   areaKey: nameKey(venue.area),
   sortName: latinWords(venue.name).join(" ").slice(0, MAX_SORT_NAME_LENGTH),
 });

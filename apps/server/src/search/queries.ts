@@ -45,14 +45,18 @@ const TAKEN_HOURS = `
       select coalesce(bit_or(1 << (hour - stretch.first)), 0) from slot_claims
       where court_id = court.id and hour between stretch.first and stretch.last
     )
-    from unnest($1::uuid[]) with ordinality as court (id, place),
+    from unnest(string_to_array($1, ',')::uuid[]) with ordinality as court (id, place),
       unnest($2::int[], $3::int[]) with ordinality as stretch (first, last, place)
     order by court.place, stretch.place
   )) as taken`;
 
 /** For each court and then each stretch, a number whose bit `n` says that `first + n` is taken. */
 export async function readTakenHours(db: Db, courtIds: string[], stretches: Stretch[]) {
-  const values = [courtIds, stretches.map(({ first }) => first), stretches.map(({ last }) => last)];
+  const values = [
+    courtIds.join(),
+    stretches.map(({ first }) => first),
+    stretches.map(({ last }) => last),
+  ];
   const { rows } = await db.executeQuery<{ version: number; taken: number[] }>(
     CompiledQuery.raw(TAKEN_HOURS, values),
   );

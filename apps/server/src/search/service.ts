@@ -1,24 +1,20 @@
 import {
   FREE_SLOTS_PER_CARD,
-  type FreeSlot,
   MAX_MAP_PINS,
   type PageQuery,
-  type VenueCard,
   type VenueFilters,
   type VenueSearch,
 } from "@futsal/core";
 import { z } from "zod";
 import { malformed, mapPage, type Platform, readCursor, toPage, type Viewer } from "../platform";
-import { instantOfClaimHour } from "../venues";
 import { largestFirst } from "./areas";
+import type { Candidate, Quest } from "./candidates";
 import type { Catalogue } from "./catalogue";
-import { cheapestOffer, findVenues, type Found, type Quest } from "./find";
-import type { Offer } from "./free-slots";
-import { metresBetween, onSphere } from "./geography";
-import type { Listing } from "./listing";
+import { findVenues } from "./find";
 import { rank } from "./order";
+import { toCard, toPin, toSuggestion } from "./present";
 import { readFavourites } from "./queries";
-import { lowestPriceAt, wishOf } from "./wish";
+import { wishOf } from "./wish";
 
 const SUGGESTED_AREAS = 5;
 const SUGGESTED_VENUES = 8;
@@ -26,7 +22,7 @@ const SUGGESTED_VENUES = 8;
 export type SearchContext = Platform & { catalogue: Catalogue };
 
 function originOf({ lat, lng }: VenueFilters) {
-  if (typeof lat === "number" && typeof lng === "number") return onSphere({ lat, lng });
+  if (typeof lat === "number" && typeof lng === "number") return { lat, lng };
   if (typeof lat === "number") throw malformed({ lng: "Send it together with lat" });
   if (typeof lng === "number") throw malformed({ lat: "Send it together with lng" });
   return undefined;
@@ -40,25 +36,6 @@ export async function runSearch(context: SearchContext, search: VenueSearch, wan
   const quest: Quest = { search, wish, origin: originOf(search), slots: 0, ...wanted };
   return { quest, found: await catalogue.answer((read) => findVenues(catalogue, quest, read)) };
 }
-
-const distanceTo = (listing: Listing, { origin }: Quest) =>
-  origin ? metresBetween(origin, listing.point) : null;
-
-const toFreeSlot = ({ court, start, price }: Offer, hours: number): FreeSlot => ({
-  court_id: court.id,
-  court_name: court.name,
-  starts_at: instantOfClaimHour(start),
-  hours,
-  price_npr: price,
-});
-
-const toCard = ({ listing, offers, unpinned }: Found, quest: Quest): VenueCard => ({
-  ...listing,
-  distance_m: distanceTo(listing, quest),
-  lowest_price_npr: lowestPriceAt(listing, quest.wish),
-  favourite: !unpinned,
-  free_slots: offers.slice(0, quest.slots).map((offer) => toFreeSlot(offer, quest.wish.hours)),
-});
 
 export async function searchVenues(
   context: SearchContext,
@@ -77,11 +54,7 @@ export async function searchVenues(
 
 export async function placePins(context: SearchContext, filters: VenueFilters) {
   const { quest, found } = await runSearch(context, filters, { venues: MAX_MAP_PINS + 1 });
-  const pins = found.slice(0, MAX_MAP_PINS).map((venue) => {
-    const offer = cheapestOffer(venue);
-    const hourly = offer && Math.round(offer.price / quest.wish.hours);
-    return { ...venue.listing, price_npr: hourly ?? lowestPriceAt(venue.listing, quest.wish) };
-  });
+  const pins = found.slice(0, MAX_MAP_PINS).map((venue) => toPin(venue, quest));
   return { pins, has_more: found.length > MAX_MAP_PINS };
 }
 
@@ -91,7 +64,7 @@ export async function suggest(context: SearchContext, filters: VenueFilters) {
   return {
     // The search has just brought the catalogue up to date.
     areas: context.catalogue.areas.suggest(filters.q).slice(0, SUGGESTED_AREAS),
-    venues: found.map(({ listing }) => ({ ...listing, distance_m: distanceTo(listing, quest) })),
+    venues: found.map((venue) => toSuggestion(venue, quest)),
   };
 }
 

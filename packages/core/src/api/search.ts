@@ -88,7 +88,7 @@ export type VenueCard = z.output<typeof venueCard>;
 const venuePoint = venueTerms.pick({ id: true, name: true, area: true }).extend(point);
 
 const venuePin = venuePoint.extend({
-  price_npr: z.int().describe("The lowest hourly price that fits the filters"),
+  price_npr: z.int().describe("For an hour: the lowest, or that of its next slots that fit"),
 });
 export type VenuePin = z.output<typeof venuePin>;
 

@@ -1,7 +1,7 @@
-import { boundsParam, plusDays, searchApi } from "@futsal/core";
+import { bookingsApi, boundsParam, plusDays, searchApi } from "@futsal/core";
 import { describe, expect } from "vitest";
 import { newId } from "../../platform";
-import { at, TODAY, VENUE } from "../../testing";
+import { at, book, openVenue, TODAY, VENUE } from "../../testing";
 import { test } from "../../testing/vitest";
 import { MAX_FAVOURITES } from "../favourites";
 import { cardsFor, EVENING_PEAK, namesFor, type Search, stock, take } from "./stock";
@@ -64,6 +64,28 @@ describe("searching by free time", () => {
       [at(23), at(24), at(25)],
       [at(23)],
     ]);
+  });
+
+  test("the few free venues are found however far down the list they stand", async ({ server }) => {
+    for (let place = 100; place < 400; place++) {
+      const { court } = await stock(server, { name: `Venue ${place}`, lat: 28 - place / 1000 });
+      if (place % 70 !== 0) await take(server, court, at(19));
+    }
+    const free = ["Venue 140", "Venue 210", "Venue 280", "Venue 350"];
+    expect(await namesFor(server.guest, AT_SEVEN)).toEqual(free);
+    expect(await namesFor(server.guest, { ...AT_SEVEN, lat: 27, lng: 85 })).toEqual(free.reverse());
+  });
+
+  test("an hour leaves the results when it is booked, and returns when that is cancelled", async ({
+    server,
+  }) => {
+    const { court } = await openVenue(server);
+    const player = await server.signUp("player");
+    expect(await cardsFor(player, AT_SEVEN)).toHaveLength(1);
+    const params = await book(player, court, { starts_at: at(19) });
+    expect(await cardsFor(player, AT_SEVEN)).toHaveLength(0);
+    await player.call(bookingsApi.cancel, { params, body: {} });
+    expect(await cardsFor(player, AT_SEVEN)).toHaveLength(1);
   });
 
   test("filters are read as people type them", async ({ server }) => {

@@ -28,7 +28,7 @@ const CONFUSED: [letters: string, cost: number][] = [
 const WHOLE_WORD_TOLERANCE = 0.27;
 const PREFIX_TOLERANCE = 0.13;
 const MAX_WRONG_LETTERS = 2.5;
-const SHORTEST_INEXACT = 4;
+const SHORTEST_INEXACT_PREFIX = 4;
 
 const ASCII = 128;
 const codesOf = (letters: string) => [...letters].map((letter) => letter.charCodeAt(0));
@@ -52,29 +52,37 @@ function confused(a: number, b: number) {
   return a < ASCII && b < ASCII ? confusedCosts[a * ASCII + b]! : WRONG_LETTER;
 }
 
-/** The cost of turning `typed` into each prefix of `known`, from the empty one to all of it. */
-function costsByPrefix(typed: string, known: string) {
-  let twoAbove: number[] = [];
-  let above = [0];
-  for (let j = 0; j < known.length; j++) above.push(above[j]! + missing(known.charCodeAt(j)));
+/** Longer words must be typed right. */
+const MAX_LETTERS = 40;
+const WIDTH = MAX_LETTERS + 1;
+/** Row `i`, column `j`: the cost of turning `i` typed letters into `j` known ones. */
+const table = new Int32Array(WIDTH * WIDTH);
+
+/** The cost of turning `typed` into `known`, and into its closest prefix, unless over `limit`. */
+function costsOf(typed: string, known: string, limit: number) {
+  for (let j = 0; j < known.length; j++) table[j + 1] = table[j]! + missing(known.charCodeAt(j));
+  let prefix = 0;
   for (let i = 0; i < typed.length; i++) {
     const a = typed.charCodeAt(i);
-    const row = [above[0]! + missing(a)];
+    const row = (i + 1) * WIDTH;
+    prefix = table[row] = table[row - WIDTH]! + missing(a);
     for (let j = 0; j < known.length; j++) {
       const b = known.charCodeAt(j);
-      const cost = Math.min(
-        above[j]! + confused(a, b),
-        above[j + 1]! + missing(a),
-        row[j]! + missing(b),
+      const cell = row + j + 1;
+      let cost = Math.min(
+        table[cell - WIDTH - 1]! + confused(a, b),
+        table[cell - WIDTH]! + missing(a),
+        table[cell - 1]! + missing(b),
       );
-      const swapped =
-        i > 0 && j > 0 && a === known.charCodeAt(j - 1) && b === typed.charCodeAt(i - 1);
-      row.push(swapped ? Math.min(cost, twoAbove[j - 1]! + SWAPPED_NEIGHBOURS) : cost);
+      if (i > 0 && j > 0 && a === known.charCodeAt(j - 1) && b === typed.charCodeAt(i - 1)) {
+        cost = Math.min(cost, table[cell - 2 * WIDTH - 2]! + SWAPPED_NEIGHBOURS);
+      }
+      table[cell] = cost;
+      prefix = Math.min(prefix, cost);
     }
-    twoAbove = above;
-    above = row;
+    if (prefix > limit + WRONG_LETTER - SWAPPED_NEIGHBOURS) return undefined;
   }
-  return above;
+  return { whole: table[typed.length * WIDTH + known.length]!, prefix };
 }
 
 /** A word that has only been begun counts for less than a whole one, and for more as it grows. */
@@ -85,15 +93,15 @@ const prefixWorth = (typed: string, known: string) =>
 export function likeness(typed: string, known: string, maxWrongLetters = MAX_WRONG_LETTERS) {
   if (typed === known) return 1;
   if (known.startsWith(typed)) return prefixWorth(typed, known);
-  if (/\d/.test(typed)) return 0;
-  const costs = costsByPrefix(typed, known);
-  const shareRight = (cost: number, tolerance: number) => {
-    const wrong = cost / WRONG_LETTER;
-    const allowed = Math.min(maxWrongLetters, tolerance * typed.length);
-    return wrong <= allowed ? 1 - wrong / typed.length : 0;
-  };
-  const asWhole = shareRight(costs[known.length]!, WHOLE_WORD_TOLERANCE);
-  if (typed.length < SHORTEST_INEXACT) return asWhole;
-  const asPrefix = shareRight(Math.min(...costs), PREFIX_TOLERANCE) * prefixWorth(typed, known);
-  return Math.max(asWhole, asPrefix);
+  if (/\d/.test(typed) || Math.max(typed.length, known.length) > MAX_LETTERS) return 0;
+
+  const limit = (tolerance: number) =>
+    WRONG_LETTER * Math.min(maxWrongLetters, tolerance * typed.length);
+  const shareRight = (cost: number, tolerance: number) =>
+    cost <= limit(tolerance) ? 1 - cost / WRONG_LETTER / typed.length : 0;
+  const costs = costsOf(typed, known, limit(WHOLE_WORD_TOLERANCE));
+  if (!costs) return 0;
+  const asWhole = shareRight(costs.whole, WHOLE_WORD_TOLERANCE);
+  if (typed.length < SHORTEST_INEXACT_PREFIX) return asWhole;
+  return Math.max(asWhole, shareRight(costs.prefix, PREFIX_TOLERANCE) * prefixWorth(typed, known));
 }

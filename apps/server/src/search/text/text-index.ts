@@ -84,6 +84,7 @@ function keepBest<Item>(scores: Map<Item, number>, others: Map<Item, number>, wo
 }
 
 function averagesOfCommon<Item>(lists: Map<Item, number>[]) {
+  if (lists.length === 1) return lists[0]!;
   const averages = new Map<Item, number>();
   const [shortest] = lists.sort((a, b) => a.size - b.size);
   for (const item of shortest?.keys() ?? []) {

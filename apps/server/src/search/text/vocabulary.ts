@@ -68,9 +68,9 @@ export class Vocabulary<Item> {
         most = Math.max(most, term.sharedTrigrams);
       }
     }
-    const shortlist = sharing.filter(
-      (term) => term.sharedTrigrams >= most * SHORTLIST_SHARE || term.sound.startsWith(sound),
-    );
+    const sharedByLongerWords = new Set(triplesIn(`  ${sound}`)).size;
+    const enough = Math.min(sharedByLongerWords, Math.max(2, most * SHORTLIST_SHARE));
+    const shortlist = sharing.filter((term) => term.sharedTrigrams >= enough);
     for (const term of sharing) term.sharedTrigrams = 0;
     return shortlist;
   }

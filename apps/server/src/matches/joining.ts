@@ -15,10 +15,18 @@ import {
   refuseWhilePaying,
   startCharge,
 } from "../payments";
-import { refused, type Tx } from "../platform";
+import { type Quota, refused, spendQuota, type Tx } from "../platform";
 import { tellHostOfJoin } from "./notices";
 import { deleteSpot, holdsOf, saveSpot, type Spot } from "./queries";
 import { type LockedMatch, lockMatch, recount } from "./roster";
+
+// Each one calls the gateway, and may notify the host.
+const JOINS: Quota = {
+  name: "joins",
+  most: 30,
+  minutes: 24 * 60,
+  message: "You have tried to join 30 times today. Try again tomorrow",
+};
 
 const spotOf = (match: LockedMatch, playerId: string | null) =>
   match.spots.find((spot) => spot.user_id === playerId);
@@ -54,6 +62,7 @@ export async function holdSpot(
   if (spot?.joined_at) return;
   if (spot) refuseWhilePaying([await getPayment(tx.db, spot.payment_id)], tx.now);
   else await checkRoomFor(tx, match, playerId);
+  await spendQuota(context, tx, JOINS, playerId);
 
   const { booking_id, venue_id, share_npr: amount_npr } = match;
   const player = { match_id: matchId, user_id: playerId };

@@ -15,8 +15,8 @@ create table users (
   id uuid primary key,
   role text not null check (role in ('player', 'owner')),
   display_name text not null,
-  phone text unique,
-  email text unique,
+  phone text,
+  email text,
   avatar_url text,
   push_token text,
   muted_notifications text[] not null default '{}',
@@ -24,6 +24,10 @@ create table users (
   deletion_requested_at timestamptz,
   created_at timestamptz not null
 );
+-- Partial, or PostgreSQL would count them as keys. Erasing a contact would then wait for every
+-- transaction that refers to the user, and could deadlock with it.
+create unique index on users (phone) where phone is not null;
+create unique index on users (email) where email is not null;
 create index on users (deletion_requested_at) where deletion_requested_at is not null;
 create index on users using hash (push_token);
 

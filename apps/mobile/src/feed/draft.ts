@@ -1,6 +1,6 @@
 import type { FreeSlot, PostKind, VenueTerms } from "@futsal/core";
 import type { LocalPicture } from "@/images";
-import { privateStore } from "@/lib/device-store";
+import { privateStore, restored } from "@/lib/device-store";
 
 export type NamedVenue = Pick<VenueTerms, "id" | "name" | "area">;
 
@@ -11,11 +11,21 @@ export type Draft = {
   picture?: LocalPicture;
   venue?: NamedVenue;
   slot?: FreeSlot;
+  match_id?: string;
 };
 
 export const useDraft = privateStore<Draft>("post-draft", { body: "" });
 
 export const editDraft = (change: Partial<Draft>) => void useDraft.setState(change);
+
+const NOTHING_ATTACHED = { venue: undefined, slot: undefined, match_id: undefined };
+
+export const detachAll = () => editDraft(NOTHING_ATTACHED);
+
+export async function attachMatch(match_id: string) {
+  await restored(useDraft);
+  editDraft({ ...NOTHING_ATTACHED, match_id, kind: "players_wanted" });
+}
 
 export const clearDraft = () => void useDraft.setState({ body: "" }, true);
 

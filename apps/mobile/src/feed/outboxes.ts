@@ -30,10 +30,10 @@ async function uploadOnce({ id, picture, image_url }: UnsentPost) {
 }
 
 async function sendPost(unsent: UnsentPost): Promise<void> {
-  const { id, body, kind, area, venue, slot } = unsent;
+  const { id, body, kind, area, venue, slot, match_id } = unsent;
   const image_url = await uploadOnce(unsent);
   try {
-    const fields = { body, kind, area, image_url, slot, venue_id: venue?.id };
+    const fields = { body, kind, area, image_url, slot, match_id, venue_id: venue?.id };
     showOwnPost(await call(postsApi.create, { body: fields, key: id }));
   } catch (error) {
     // The server sweeps an upload whose post has not followed within a day.

@@ -11,6 +11,7 @@ import {
   toInstant,
 } from "@futsal/core";
 import { sql } from "kysely";
+import { findMatches } from "../matches";
 import { notFound, refused, type Tx } from "../platform";
 
 // Most posts have nothing attached, and `case` spares them the subqueries.
@@ -84,4 +85,11 @@ export async function findAttachedVenue(tx: Tx, { venue_id, slot }: NewPost) {
     throw refused(problem, "The venue does not offer that hour");
   }
   return venue;
+}
+
+export async function findAttachedMatch(tx: Tx, { match_id }: NewPost) {
+  if (!match_id) return undefined;
+  const [match] = await findMatches(tx.db, null, [match_id]);
+  if (!match) throw notFound("Match");
+  return match;
 }

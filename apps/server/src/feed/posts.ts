@@ -12,7 +12,7 @@ import {
   type Viewer,
 } from "../platform";
 import { nameKey } from "../search";
-import { findAttachedVenue } from "./attachments";
+import { findAttachedMatch, findAttachedVenue } from "./attachments";
 import { getPost } from "./reading";
 import { visiblePosts } from "./visibility";
 
@@ -32,9 +32,10 @@ export async function createPost(
   const id = await transactOnce(platform, key, async (tx, id) => {
     await spendQuota(platform, tx, POSTING, viewer.id);
     const venue = await findAttachedVenue(tx, post);
+    const match = await findAttachedMatch(tx, post);
     const urls = post.image_url ? [post.image_url] : [];
     const [picture] = await keepImages(tx, viewer.id, urls, "image_url");
-    const area = post.area ?? venue?.area;
+    const area = post.area ?? venue?.area ?? match?.area;
     await tx.db
       .insertInto("posts")
       .values({
@@ -47,6 +48,7 @@ export async function createPost(
         picture,
         venue_id: venue?.id,
         ...post.slot,
+        match_id: match?.id,
         created_at: tx.now,
       })
       .execute();

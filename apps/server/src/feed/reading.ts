@@ -1,6 +1,7 @@
 import type { FeedFilters, Instant, PageQuery, Post } from "@futsal/core";
 import { type InferResult, sql } from "kysely";
-import { anyOf, type Db, mapPage, notFound, pageByTime, type Platform } from "../platform";
+import { findMatches } from "../matches";
+import { anyOf, type Db, notFound, pageByTime, type Platform } from "../platform";
 import { nameKey } from "../search";
 import { authorVenueColumn, presentSlot, slotColumn, venueColumn } from "./attachments";
 import { authorOf, type Reader, visiblePosts } from "./visibility";
@@ -18,34 +19,44 @@ const postRows = (db: Db, reader: Reader) =>
     .select(["posts.id", "body", "kind", "area", "picture", "posts.created_at"])
     .select(["author_id", "display_name", "avatar_url"])
     .select(["like_count", "comment_count", "reported_count", likedBy(reader).as("liked")])
-    .select([authorVenueColumn, venueColumn, slotColumn]);
+    .select([authorVenueColumn, venueColumn, slotColumn, "match_id"]);
 
 type PostRow = InferResult<ReturnType<typeof postRows>>[number];
 
-const presentPost = (row: PostRow, now: Instant): Post => ({
-  ...row,
-  author: authorOf(row),
-  image_url: row.picture?.url ?? null,
-  liked: row.liked ?? false,
-  slot: row.slot && presentSlot(row.slot, now),
-});
+async function presentPosts({ db, clock }: Platform, reader: Reader, rows: PostRow[]) {
+  const matches = await findMatches(
+    db,
+    reader?.id,
+    rows.flatMap((row) => row.match_id ?? []),
+  );
+  const now = clock.now();
+  return rows.map((row): Post => ({
+    ...row,
+    author: authorOf(row),
+    image_url: row.picture?.url ?? null,
+    liked: row.liked ?? false,
+    slot: row.slot && presentSlot(row.slot, now),
+    match: matches.find(({ id }) => id === row.match_id) ?? null,
+  }));
+}
 
 export async function listPosts(
-  { db, clock }: Platform,
+  platform: Platform,
   reader: Reader,
-  { kind, area, author_id, ids, ...page }: FeedFilters & PageQuery,
+  { kind, area, author_id, ids, ...paging }: FeedFilters & PageQuery,
 ) {
-  let rows = postRows(db, reader);
+  let rows = postRows(platform.db, reader);
   if (kind) rows = rows.where("kind", "=", kind);
   if (area) rows = rows.where("area_key", "=", nameKey(area));
   if (author_id) rows = rows.where("author_id", "=", author_id);
   if (ids) rows = rows.where("posts.id", "=", anyOf(ids));
-  const now = clock.now();
-  return mapPage(await pageByTime(rows, NEWEST_FIRST, page), (row) => presentPost(row, now));
+  const page = await pageByTime(rows, NEWEST_FIRST, paging);
+  return { ...page, data: await presentPosts(platform, reader, page.data) };
 }
 
-export async function getPost({ db, clock }: Platform, reader: Reader, id: string) {
-  const row = await postRows(db, reader).where("posts.id", "=", id).executeTakeFirst();
-  if (!row) throw notFound("Post");
-  return presentPost(row, clock.now());
+export async function getPost(platform: Platform, reader: Reader, id: string) {
+  const rows = await postRows(platform.db, reader).where("posts.id", "=", id).execute();
+  const [post] = await presentPosts(platform, reader, rows);
+  if (!post) throw notFound("Post");
+  return post;
 }

@@ -3,6 +3,7 @@ import { person } from "./auth";
 import { endpoint } from "./endpoint";
 import * as field from "./fields";
 import { picture, uploadedImageUrl } from "./images";
+import { publicMatch } from "./matches";
 import { freeSlot, venueTerms } from "./venues";
 
 export const MAX_POST_LENGTH = 1000;
@@ -34,6 +35,7 @@ const post = likes.extend({
   picture: picture.nullable(),
   venue: venueTerms.nullable().describe("Null also once the venue is unlisted"),
   slot: postedSlot.nullable(),
+  match: publicMatch.nullable(),
   comment_count: z.int(),
   reported_count: z.int(),
   created_at: z.iso.datetime(),
@@ -47,11 +49,12 @@ export const newPost = z.object({
   body: field.text(MAX_POST_LENGTH, "Write something first"),
   image_url: field.blankable(uploadedImageUrl),
   kind,
-  area: area.describe("Left out: the area of the attached venue"),
+  area: area.describe("Left out: the area of the attached venue or match"),
   venue_id: field.blankable(field.id),
   slot: field
     .blankable(z.object({ court_id: field.id, starts_at: field.hourStart }))
     .describe("One hour, which brings its venue along"),
+  match_id: field.blankable(field.id),
 });
 export type NewPost = z.output<typeof newPost>;
 

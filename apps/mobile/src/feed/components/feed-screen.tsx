@@ -69,7 +69,7 @@ export function FeedScreen() {
   return (
     <ListScreen
       title="Feed"
-      offline={{ message: "No connection. What you post will be sent later." }}
+      offline={{ message: "No connection. Posts are sent later." }}
       actions={
         <>
           <Button size="small" icon="create-outline" label="New post" onPress={openComposer} />

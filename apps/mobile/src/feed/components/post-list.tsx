@@ -29,12 +29,12 @@ function NewPostsPill({ posts, onPress }: { posts: Post[]; onPress: () => void }
         role="button"
         aria-label="New posts"
         onPress={() => onPress()}
-        className="min-h-11 flex-row items-center gap-2 rounded-full border-2 border-white bg-night pl-3 pr-4 active:bg-purple-700"
+        className="min-h-11 flex-row items-center gap-2 rounded-full border-2 border-white bg-action pl-3 pr-4 active:bg-purple-700"
       >
         <Icon name="arrow-up" size={16} tone="white" />
         <View className="flex-row pl-1">
           {authors.slice(0, 3).map((author) => (
-            <View key={author.id} className="-ml-1.5 rounded-full border-2 border-night">
+            <View key={author.id} className="-ml-1.5 rounded-full border-2 border-action">
               <Avatar name={author.display_name} uri={avatarUri(author)} size={24} />
             </View>
           ))}

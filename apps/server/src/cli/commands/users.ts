@@ -5,12 +5,7 @@ import { listSuspended, setSuspended } from "../../feed";
 import { printRows, readAs, withPlatform } from "../operator";
 
 const user = new Argument("<user>", "an id, a phone number or an e-mail address").argParser(
-  readAs(
-    z.union(
-      [field.contact, field.id.pipe(z.string())],
-      "Enter an id, a phone number or an e-mail address",
-    ),
-  ),
+  readAs(z.union([field.contact, field.id], "Enter an id, a phone number or an e-mail address")),
 );
 
 export const usersCommand = new Command("users").description("suspend and restore accounts");

@@ -1,8 +1,8 @@
-import { bookingsApi, courtsApi, postsApi, venuesApi } from "@futsal/core";
+import { bookingsApi, courtsApi, matchesApi, postsApi, venuesApi } from "@futsal/core";
 import { expect } from "vitest";
 import { at, book, openVenue } from "../../testing";
 import { test } from "../../testing/vitest";
-import { on, write } from "./fixtures";
+import { on, players, write } from "./fixtures";
 
 const hourOn = (court, starts_at = at(19, 2)) => ({ slot: { court_id: court.id, starts_at } });
 
@@ -67,4 +67,22 @@ test("an owner's post names their venue for as long as it is listed", async ({ s
     venue: null,
     slot: null,
   });
+});
+
+test("an attached match shows the spots left now, and the reader's own", async ({ server }) => {
+  const { court } = await openVenue(server);
+  const [host, joiner] = await players(server, 2);
+  const { id: booking_id } = await book(host, court);
+  const match = await host.call(matchesApi.create, {
+    body: { booking_id, slots_total: 10, skill: "casual" },
+  });
+  const post = await write(host, "Come and play", { match_id: match.id });
+  expect(post).toMatchObject({ area: "New Baneshwor", match: { spots_left: 9, my_spot: "host" } });
+
+  await joiner.call(matchesApi.join, on(match));
+  expect((await joiner.call(postsApi.list)).data[0].match).toMatchObject({
+    spots_left: 8,
+    my_spot: "joined",
+  });
+  await expect(write(host, "Lost", { match_id: court.id })).rejects.toThrow("Match not found");
 });

@@ -32,11 +32,10 @@ export function CommentBox({ postId, onSent }: CommentBoxProps) {
           multiline
           aria-label="Your comment"
           placeholder="Write a comment…"
-          placeholderTextColor={colors.muted}
           cursorColor={colors.action}
           value={body}
           onChangeText={type}
-          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-card border border-edge px-4 py-2.5 font-regular text-[16px] text-ink focus:border-action web:outline-none web:[field-sizing:content]"
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-card border border-edge px-4 py-2.5 font-regular text-[16px] text-ink placeholder:text-muted focus:border-action web:outline-none web:[field-sizing:content]"
         />
         <IconButton
           variant="primary"

@@ -1,6 +1,6 @@
 import { countCharacters, MAX_POST_LENGTH, newPost, POST_KINDS, type PostKind } from "@futsal/core";
 import { router } from "expo-router";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { newId } from "@/api";
 import { withSignIn } from "@/auth";
@@ -16,7 +16,7 @@ import {
 } from "@/components/ui";
 import { type LocalPicture, PictureButtons, PictureView } from "@/images";
 import { haptics } from "@/lib/haptics";
-import { clearDraft, editDraft, isBlank, useDraft } from "../../draft";
+import { attachMatch, clearDraft, editDraft, isBlank, useDraft } from "../../draft";
 import { postOutbox } from "../../outboxes";
 import { KIND_FACES } from "../../text";
 import { showWholeFeed } from "../../view";
@@ -73,17 +73,21 @@ function DiscardButton() {
   );
 }
 
-export function ComposerScreen() {
+export function ComposerScreen({ matchId }: { matchId?: string }) {
   const draft = useDraft();
   const length = countCharacters(draft.body.trim());
   const problem = newPost.shape.body.safeParse(draft.body).error?.issues[0]?.message;
+
+  useEffect(() => {
+    if (matchId) void attachMatch(matchId);
+  }, [matchId]);
 
   return (
     <FormScreen
       title="New post"
       subtitle={isBlank(draft) ? "Everyone can see it" : "Draft saved"}
       actions={!isBlank(draft) && <DiscardButton />}
-      offline={{ message: "No connection. Your post will be sent later." }}
+      offline={{ message: "No connection. Posts are sent later." }}
       footer={
         <View className="flex-row items-center gap-4">
           <Text

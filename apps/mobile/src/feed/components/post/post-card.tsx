@@ -12,6 +12,7 @@ import { Byline } from "../byline";
 import { LinkedText } from "../linked-text";
 import { WritingMenu } from "../writing-menu";
 import { PostActions } from "./post-actions";
+import { PostedMatch } from "./posted-match";
 import { PostedVenue } from "./posted-venue";
 
 export const FOLDED_LINES = 5;
@@ -85,7 +86,7 @@ type PostCardProps = {
 };
 
 export const PostCard = memo(function PostCard({ post, whole }: PostCardProps) {
-  const { id, author, picture, venue } = post;
+  const { id, author, picture, venue, match } = post;
   return (
     <Card flush role="article" className="gap-3 px-4 pb-1 pt-3">
       <Byline author={author} writtenAt={post.created_at} area={post.area}>
@@ -95,6 +96,7 @@ export const PostCard = memo(function PostCard({ post, whole }: PostCardProps) {
       {whole ? <LinkedText selectable text={post.body} /> : <FoldingBody post={post} />}
       {picture && <PostedPicture picture={picture} by={author.display_name} />}
       {venue && <PostedVenue postId={id} venue={venue} slot={post.slot} />}
+      {match && <PostedMatch postId={id} match={match} />}
       <PostActions post={post} onComment={whole ? undefined : () => openPost(id)} />
     </Card>
   );

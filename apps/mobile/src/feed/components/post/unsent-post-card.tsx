@@ -10,6 +10,7 @@ import { KIND_FACES } from "../../text";
 import { Byline } from "../byline";
 import { LinkedText } from "../linked-text";
 import { SendStatus } from "../send-status";
+import { MatchPreview } from "./match-preview";
 import { FOLDED_LINES } from "./post-card";
 import { VenuePanel } from "./venue-panel";
 
@@ -24,7 +25,7 @@ function takeBack({ id, image_url: _uploaded, ...draft }: UnsentPost) {
 }
 
 export function UnsentPostCard({ item, failure }: OutboxEntry<UnsentPost>) {
-  const { id, body, kind, area, picture, venue, slot } = item;
+  const { id, body, kind, area, picture, venue, slot, match_id } = item;
   const share = useUpload((upload) => (upload.id === id ? upload.share : 0));
   const user = useUser();
   if (!user) return null;
@@ -41,6 +42,7 @@ export function UnsentPostCard({ item, failure }: OutboxEntry<UnsentPost>) {
       />
       {picture && <PictureView picture={picture} label="Your photo" className="rounded-control" />}
       {venue && <VenuePanel venue={venue} slot={slot} />}
+      {match_id ? <MatchPreview id={match_id} /> : null}
     </Card>
   );
 }

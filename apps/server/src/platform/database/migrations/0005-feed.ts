@@ -10,6 +10,7 @@ create table posts (
   venue_id uuid references venues,
   court_id uuid references courts,
   starts_at timestamptz,
+  match_id uuid references matches,
   like_count int not null default 0 check (like_count >= 0),
   comment_count int not null default 0,
   reported_count int not null default 0,

@@ -22,6 +22,7 @@ export type FeedTables = {
     venue_id: string | null;
     court_id: string | null;
     starts_at: Instant | null;
+    match_id: string | null;
     like_count: Generated<number>;
     comment_count: Generated<number>;
   };

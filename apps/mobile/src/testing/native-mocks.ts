@@ -1,5 +1,10 @@
 import { jest } from "@jest/globals";
 
+// Unlike Node's, a phone's FormData takes a file by its address.
+globalThis.FormData = jest.requireActual<{ default: typeof FormData }>(
+  "react-native/Libraries/Network/FormData",
+).default;
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

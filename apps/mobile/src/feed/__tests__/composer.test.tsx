@@ -3,10 +3,9 @@ import { beforeEach, expect, jest, test } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
-import PhoneFormData from "react-native/Libraries/Network/FormData";
 import { page, refusal, renderInApp, server, signInAs } from "@/testing";
 import { ComposerScreen, FeedScreen } from "..";
-import { aPost } from "./fixtures";
+import { aPost, press } from "./fixtures";
 
 const SHRUNK_URI = "file:///cache/shrunk.webp";
 const PHOTO = {
@@ -30,9 +29,6 @@ jest.mock("expo-image-manipulator", () => {
     ImageManipulator: { manipulate: () => ({ resize: mockResize, renderAsync, release }) },
   };
 });
-globalThis.FormData = PhoneFormData;
-
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(async () => {
   signInAs();
@@ -113,7 +109,7 @@ test("a post over the limit says why, and a late retry uploads its swept photo a
 
 test("a double tap posts once", async () => {
   const button = screen.getByRole("button", { name: "Post" });
-  act(() => [button, button].forEach((each) => fireEvent.press(each)));
+  await act(async () => [button, button].forEach((each) => fireEvent.press(each)));
   await screen.findByText("Post stored");
   await waitFor(() => expect(screen.queryByText("Sending…")).toBeNull());
   expect(server.callsTo(postsApi.create)).toHaveLength(1);

@@ -1,18 +1,17 @@
 import { postsApi } from "@futsal/core";
 import { expect, test } from "@jest/globals";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { queryClient } from "@/api";
 import { memorySocket, noAnswer, page, renderInApp, server, signInAs } from "@/testing";
 import { FeedScreen, useLivePosts } from "..";
-import { aPost } from "./fixtures";
+import { aPost, press } from "./fixtures";
 
 function LiveFeed() {
   useLivePosts();
   return <FeedScreen />;
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const shown = () =>
   screen
     .queryAllByText(/^Post \w+$/)

@@ -1,3 +1,10 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+export async function press(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
 export const aPost = (id, differences = {}) => ({
   id,
   author_id: "bikash",

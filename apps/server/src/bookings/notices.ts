@@ -23,8 +23,6 @@ export async function tellAbout(
     link: links.booking(booking.id),
     booking_id: booking.id,
   };
-  for (const side of sides) {
-    const to = side === "owner" ? booking.owner_id : booking.player_id;
-    if (to) await notify(context, tx, { to, kind, payload });
-  }
+  const users = sides.flatMap((side) => booking[`${side}_id`] ?? []);
+  await notify(context, tx, ...users.map((to) => ({ to, kind, payload })));
 }

@@ -1,21 +1,23 @@
 import type { Instant, PageQuery } from "@futsal/core";
 import { sql } from "kysely";
-import { type Db, pageByTime, type Row, type Tx } from "../platform";
+import { anyOf, type Db, pageByTime, type Row, type Tx } from "../platform";
 
-/** Stores the notification and that its push is owed, unless the user wants none. */
-export async function insertUnlessMuted(db: Db, row: Row<"notifications">, retryAt: Instant) {
-  const { rows } = await sql`
+/** Stores each notification that its user wants, and that its push is owed. Returns those stored. */
+export async function insertUnlessMuted(db: Db, offered: Row<"notifications">[], retryAt: Instant) {
+  const { rows } = await sql<{ id: string }>`
     with stored as (
-      insert into notifications (id, user_id, actor_id, kind, payload, created_at)
-      select ${row.id}, id, ${row.actor_id}, ${row.kind}, ${row.payload}, ${row.created_at}
-      from users
-      where id = ${row.user_id}
-        and deletion_requested_at is null
-        and ${row.kind} <> all(muted_notifications)
+      insert into notifications
+      select * from json_populate_recordset(null::notifications, ${JSON.stringify(offered)})
+      where (
+        select deletion_requested_at is null and kind <> all(muted_notifications)
+        from users where users.id = user_id
+      )
       returning id
     )
-    insert into unsent_pushes select id, ${retryAt} from stored returning 1`.execute(db);
-  return rows.length > 0;
+    insert into unsent_pushes select id, ${retryAt} from stored
+    returning notification_id as id`.execute(db);
+  const stored = new Set(rows.map(({ id }) => id));
+  return offered.filter(({ id }) => stored.has(id));
 }
 
 export const claimUnsentPush = ({ db, now }: Tx) =>
@@ -29,8 +31,11 @@ export const claimUnsentPush = ({ db, now }: Tx) =>
     .skipLocked()
     .executeTakeFirst();
 
-export const markPushed = (db: Db, notificationId: string) =>
-  db.deleteFrom("unsent_pushes").where("notification_id", "=", notificationId).execute();
+export const markPushed = (db: Db, pushed: { id: string }[]) =>
+  db
+    .deleteFrom("unsent_pushes")
+    .where("notification_id", "=", anyOf(pushed.map(({ id }) => id)))
+    .execute();
 
 const notifications = (db: Db) =>
   db.selectFrom("notifications").select(["id", "kind", "payload", "created_at"]);

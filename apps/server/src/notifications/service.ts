@@ -22,21 +22,29 @@ async function push({ pushSender, log }: NotificationsContext, row: Row<"notific
   }
 }
 
-export async function notify(context: NotificationsContext, tx: Tx, notice: Notice) {
-  const { to, about = null, kind, payload } = notice;
-  const row = { id: newId(), user_id: to, actor_id: about, kind, payload, created_at: tx.now };
-  if (!(await insertUnlessMuted(tx.db, row, plusMinutes(tx.now, 1)))) return;
+export async function notify(context: NotificationsContext, tx: Tx, ...notices: Notice[]) {
+  if (notices.length === 0) return;
+  const offered = notices.map(({ to, about = null, ...content }) => ({
+    ...content,
+    id: newId(),
+    user_id: to,
+    actor_id: about,
+    created_at: tx.now,
+  }));
+  const stored = await insertUnlessMuted(tx.db, offered, plusMinutes(tx.now, 1));
 
-  tx.announce({ to: `user:${to}`, type: "notification.new", id: row.id });
+  for (const { id, user_id } of stored) {
+    tx.announce({ to: `user:${user_id}`, type: "notification.new", id });
+  }
   tx.afterCommit(async () => {
-    void push(context, row);
-    await markPushed(context.db, row.id);
+    for (const row of stored) void push(context, row);
+    await markPushed(context.db, stored);
   });
 }
 
 /** Hands over the pushes whose process died between the commit and the call. */
 export const sendInterruptedPushes = (context: NotificationsContext) =>
   forEachDue(context, claimUnsentPush, async (tx, row) => {
-    await markPushed(tx.db, row.id);
+    await markPushed(tx.db, [row]);
     tx.afterCommit(async () => void push(context, row));
   });

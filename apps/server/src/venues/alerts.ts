@@ -73,15 +73,14 @@ const takeAlertsFor = (tx: Tx, freed: Freed) =>
 /** Call once hours have been released: open grids refresh, and those who were waiting are told. */
 export async function tellOfFreedHours(context: NotificationsContext, tx: Tx, freed: Freed) {
   announceSlotsChanged(tx, freed.venue_id);
-  for (const { user_id, starts_at, name } of await takeAlertsFor(tx, freed)) {
-    await notify(context, tx, {
-      to: user_id,
-      kind: "slot_freed",
-      payload: {
-        title: "An hour just freed up",
-        body: `${name} · ${gameTimeLabel(periodOf(starts_at, 1))}`,
-        link: links.checkout({ ...freed, starts_at }),
-      },
-    });
-  }
+  const notices = (await takeAlertsFor(tx, freed)).map(({ user_id, starts_at, name }) => ({
+    to: user_id,
+    kind: "slot_freed" as const,
+    payload: {
+      title: "An hour just freed up",
+      body: `${name} · ${gameTimeLabel(periodOf(starts_at, 1))}`,
+      link: links.checkout({ ...freed, starts_at }),
+    },
+  }));
+  await notify(context, tx, ...notices);
 }

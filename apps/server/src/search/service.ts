@@ -8,7 +8,7 @@ import {
 import { z } from "zod";
 import { malformed, mapPage, type Platform, readCursor, toPage, type Viewer } from "../platform";
 import { largestFirst } from "./areas";
-import type { Candidate, Quest } from "./candidates";
+import type { Quest } from "./candidates";
 import type { Catalogue } from "./catalogue";
 import { findVenues } from "./find";
 import { rank } from "./order";

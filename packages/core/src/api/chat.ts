@@ -3,7 +3,7 @@ import { person } from "./auth";
 import { endpoint } from "./endpoint";
 import * as field from "./fields";
 
-export const MAX_MESSAGE_CHARACTERS = 2000;
+const MAX_MESSAGE_CHARACTERS = 2000;
 
 const chatMessage = z.object({
   id: z.guid(),

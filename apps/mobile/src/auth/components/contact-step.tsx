@@ -21,7 +21,7 @@ const BOXES: Record<Channel | "either", TextInputProps & { label: string }> = {
     label: "Phone or e-mail",
     inputMode: "email",
     autoComplete: "username",
-    placeholder: "98XXXXXXXX or you@example.com",
+    placeholder: "98XXXXXXXX",
   },
 };
 

@@ -1,11 +1,13 @@
 import { router } from "expo-router";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Polygon } from "react-native-svg";
 import { Button, FadeDown, Pinstripes, Text, Wordmark } from "@/components/ui";
 import { palette } from "@/theme";
 import { enterAsGuest } from "../session";
 import { SlotIllustration } from "./slot-illustration";
+
+const HEIGHT_WITH_ILLUSTRATION = 680;
 
 function DiagonalCut() {
   return (
@@ -19,30 +21,37 @@ function DiagonalCut() {
 
 export function WelcomeScreen() {
   const { top, bottom } = useSafeAreaInsets();
+  const hasRoom = useWindowDimensions().height - top - bottom >= HEIGHT_WITH_ILLUSTRATION;
   return (
-    <ScrollView bounces={false} className="bg-ground" contentContainerClassName="grow">
-      <View className="grow bg-night" style={{ paddingTop: top + 20 }}>
-        <Pinstripes />
-        <View className="grow px-5">
-          <Wordmark size="large" />
-          <View className="grow justify-center py-5">
-            <FadeDown>
-              <SlotIllustration />
-            </FadeDown>
+    <View className="flex-1 bg-ground">
+      <ScrollView bounces={false} tabIndex={0} contentContainerClassName="grow">
+        <View className="grow bg-night" style={{ paddingTop: top + 20 }}>
+          <Pinstripes />
+          <View className="grow px-5">
+            <Wordmark size="large" />
+            <View className="grow justify-center py-5">
+              {hasRoom && (
+                <FadeDown>
+                  <SlotIllustration />
+                </FadeDown>
+              )}
+            </View>
           </View>
+          <DiagonalCut />
         </View>
-        <DiagonalCut />
-      </View>
-      <View className="gap-2 bg-ground px-5 pt-4" style={{ paddingBottom: bottom + 20 }}>
-        <Text role="heading" variant="display">
-          Find a court.{"\n"}Play tonight.
-        </Text>
-        <Text tone="muted" className="mb-4">
-          See the free hours and prices of futsal venues near you, and book without a phone call.
-        </Text>
+        <View className="gap-2 bg-ground px-5 pt-4">
+          <Text role="heading" variant="display">
+            Find a court.{"\n"}Play tonight.
+          </Text>
+          <Text tone="muted">
+            See the free hours and prices of futsal venues near you, and book without a phone call.
+          </Text>
+        </View>
+      </ScrollView>
+      <View className="gap-2 px-5 pt-5" style={{ paddingBottom: bottom + 20 }}>
         <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
         <Button label="Browse venues" variant="secondary" onPress={enterAsGuest} />
       </View>
-    </ScrollView>
+    </View>
   );
 }

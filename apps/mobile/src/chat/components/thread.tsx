@@ -71,7 +71,7 @@ export function Thread({ id, userId, children }: ThreadProps) {
           </QueryView>
         </ScreenScroll>
       )}
-      {!isRefusal(thread.error, "not_found") && children}
+      {(thread.data || !isRefusal(thread.error)) && children}
       {failed && <UnsentSheet entry={failed} onClose={() => setFailedId(undefined)} />}
     </>
   );

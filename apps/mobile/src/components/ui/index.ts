@@ -29,6 +29,7 @@ export { ScreenScroll } from "./screen-scroll";
 export { DetailScreen, FormScreen, ListScreen } from "./screens";
 export { Section } from "./section";
 export { Segments } from "./segments";
+export { SendBox } from "./send-box";
 export { RouteSheet, Sheet, sheetRouteOptions } from "./sheet";
 export { Skeleton, SkeletonList } from "./skeleton";
 export { tabIcon, useTabBarOptions } from "./tab-bar";

@@ -129,7 +129,7 @@ test("history pages to its end, with totals over all of it", async ({ server, op
 
   await page.getByRole("tab", { name: "Payments" }).click();
   await expect(page.getByRole("group", { name: "Totals" })).toContainText("PaidNPR 15,000");
-  await scrollTo("Himal Arena · Tue 2 Feb");
+  await scrollTo("Tue 2 Feb at Himal Arena");
 });
 
 test("refunds under way and owed by the venue are shown as such", async ({ server, openAs }) => {

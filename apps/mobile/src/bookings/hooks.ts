@@ -2,14 +2,24 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useFrame, useOnReconnect, useRefetchOnFocus } from "@/api";
 import { useServerInfo, useUser } from "@/auth";
+import { serverNow } from "@/lib/clock";
 import { bookingListQueries, bookingQuery, refreshBookings } from "./api";
+import { chargeUnderWay } from "./charges";
 import { resumePurchases } from "./purchases";
 import { useReminders } from "./reminders";
+
+const POLL_MS = 5000;
 
 export const useIsPlayer = () => useUser()?.role === "player";
 
 export function useBooking(id: string) {
-  const booking = useQuery({ ...bookingQuery(id), enabled: useUser() !== null });
+  const booking = useQuery({
+    ...bookingQuery(id),
+    enabled: useUser() !== null,
+    // A payment's result must not depend on the socket, which some networks block.
+    refetchInterval: ({ state }) =>
+      state.data && chargeUnderWay(state.data, serverNow()) ? POLL_MS : false,
+  });
   useRefetchOnFocus(booking.refetch);
   return booking;
 }

@@ -23,7 +23,8 @@ function prefetchNeighbours(venueId: string, date: NepalDate) {
 }
 
 export function useDayGrid(venueId: string, date: NepalDate) {
-  const grid = useQuery(dayGridQuery(venueId, date));
+  // The socket does not tell of an hour that has begun, and some networks block it altogether.
+  const grid = useQuery({ ...dayGridQuery(venueId, date), refetchInterval: MINUTE_MS });
   useRefetchOnFocus(grid.refetch);
   // The neighbours wait their turn, so that a thin connection serves the day on screen first.
   useEffect(() => {

@@ -58,7 +58,7 @@ function Entry({ entry }: { entry: LedgerEntry }) {
   return (
     <Card onPress={() => router.push(link)} className="gap-1">
       <Text variant="caption" weight="semibold" tone="action" numberOfLines={1}>
-        {entry.venue_name} · {dateLabel(nepalDateOf(entry.starts_at))}
+        {dateLabel(nepalDateOf(entry.starts_at))} at {entry.venue_name}
       </Text>
       <PaymentLine payment={entry} />
     </Card>

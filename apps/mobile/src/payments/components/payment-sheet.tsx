@@ -40,7 +40,7 @@ export function PaymentSummary({ amountNpr, purpose, detail }: PaymentSummaryPro
             {detail}
           </Text>
         </View>
-        {isTest && <Badge icon="flask" label="Test payment: no real money moves" />}
+        {isTest && <Badge icon="flask" label="Test payment: no real money" />}
       </View>
     </Ground>
   );
@@ -93,8 +93,14 @@ export function PaymentSheet({
   children,
   ...button
 }: PaymentSheetProps) {
+  const footer = (
+    <>
+      <PayButton {...button} />
+      <Button variant="ghost" label="Not now" disabled={button.busy} onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet open={open} onClose={onClose} title="Payment" footer={<PayButton {...button} />}>
+    <Sheet open={open} onClose={onClose} title="Payment" footer={footer}>
       <PaymentSummary amountNpr={amountNpr} purpose={purpose} detail={detail} />
       {children}
     </Sheet>

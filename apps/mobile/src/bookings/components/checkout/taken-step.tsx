@@ -1,4 +1,12 @@
-import { type Booking, type DayGrid, gameTimeLabel, links, type Venue } from "@futsal/core";
+import {
+  type Booking,
+  type DayGrid,
+  gameTimeLabel,
+  links,
+  nepalDateOf,
+  nepalHourOf,
+  type Venue,
+} from "@futsal/core";
 import { router } from "expo-router";
 import { itemsOf } from "@/api";
 import { Button, RouteSheet, SkeletonList, Text } from "@/components/ui";
@@ -10,6 +18,9 @@ import { useNearbyOffers } from "../../use-nearby-offers";
 import type { SlotAddress } from "../../use-offer";
 import { BookingStatusBadge } from "../status-badge";
 import { OfferRows } from "./offer-rows";
+
+const gridAround = ({ venue_id, starts_at }: SlotAddress) =>
+  `${links.venue(venue_id)}?date=${nepalDateOf(starts_at)}&hour=${nepalHourOf(starts_at)}` as const;
 
 function AlreadyYours({ booking }: { booking: Booking }) {
   const open = () => router.replace(links.booking(booking.id));
@@ -42,14 +53,19 @@ export function TakenStep({ lost, venue, grid, onPick }: TakenStepProps) {
 
   const { otherCourts = [], otherHours = [] } = grid ? alternativesIn(grid, lost) : {};
   const here = (slots: typeof otherCourts) => (venue ? slots.map((slot) => ({ venue, slot })) : []);
-  const seeVenue = () => router.dismissTo(links.venue(lost.venue_id));
   return (
     <RouteSheet
       title="Slot just taken"
       subtitle={gameTimeLabel(periodWanted(lost))}
-      footer={<Button variant="secondary" label="See all free hours" onPress={seeVenue} />}
+      footer={
+        <Button
+          variant="secondary"
+          label="See all free hours"
+          onPress={() => router.dismissTo(gridAround(lost))}
+        />
+      }
     >
-      <Text role="alert" tone="muted">
+      <Text role="alert" variant="small" tone="muted">
         Someone got there first. You were not charged.
       </Text>
       <OfferRows title="Same hour, another court" offers={here(otherCourts)} onPick={onPick} />

@@ -9,7 +9,7 @@ type BookingMoneyProps = { booking: KnownBooking; children?: ReactNode };
 
 export function BookingMoney({ booking, children }: BookingMoneyProps) {
   const { price_npr, paid_npr, shares_npr, refund_npr, status, payments = [] } = booking;
-  const isCalledOff = status === "cancelled" || status === "no_show";
+  const isOn = status !== "cancelled" && status !== "no_show" && !booking.expires_at;
   return (
     <Section title="Payments">
       <Card className="gap-3">
@@ -18,7 +18,7 @@ export function BookingMoney({ booking, children }: BookingMoneyProps) {
           <ValueRow label="Paid" value={nprLabel(paid_npr)} />
           {shares_npr > 0 && <ValueRow label="Match shares" value={nprLabel(shares_npr)} />}
           {refund_npr ? <ValueRow label="Refunded" value={nprLabel(refund_npr)} /> : null}
-          {!isCalledOff && (
+          {isOn && (
             <ValueRow strong label="Due at the venue" value={nprLabel(amountDue(booking))} />
           )}
         </View>

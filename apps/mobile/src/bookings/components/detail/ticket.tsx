@@ -90,7 +90,7 @@ export function Ticket({ booking, admits }: TicketProps) {
       >
         <View className={`px-5 pt-4 ${admits ? "pb-2" : "pb-5"}`}>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text variant="overline" tone="action">
+            <Text variant="heading" tone="action">
               {relativeDateLabel(nepalDateOf(booking.starts_at), now)}
             </Text>
             <BookingStatusBadge booking={booking} />

@@ -16,6 +16,7 @@ import { whenLabel } from "../../labels";
 import { BookingStatusBadge } from "../status-badge";
 
 function moneyLabel(booking: Booking) {
+  if (booking.status === "pending" && booking.expires_at) return "Pay now";
   if (isStanding(booking)) {
     const due = amountDue(booking);
     return due > 0 ? `${nprLabel(due)} due` : "Paid in full";

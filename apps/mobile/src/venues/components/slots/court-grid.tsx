@@ -62,8 +62,8 @@ export function CourtGrid<Court extends GridCourt>({
           }}
         >
           {courts.map((court) => (
-            <View key={court.id} className="px-1 pb-1.5" style={{ width }}>
-              <Text variant="small" weight="bold" numberOfLines={1} className="text-center">
+            <View key={court.id} className="justify-end px-1 pb-1.5" style={{ width }}>
+              <Text variant="small" weight="bold" numberOfLines={2} className="text-center">
                 {court.name}
               </Text>
               <Text variant="caption" tone="muted" className="text-center">

@@ -1,6 +1,7 @@
 import { type DayGrid, type NepalDate, openHoursOn, type Slot, type Venue } from "@futsal/core";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyCard, QueryView, SkeletonList } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { dateToShow } from "../../days";
@@ -34,10 +35,11 @@ export function SlotBoard({ venue, date, hour, renderCell, renderFooter }: SlotB
   const [wantedDate, setWantedDate] = useState(date);
   const shownDate = dateToShow(venue.open_hours, useServerNow(), wantedDate);
   const gridQuery = useDayGrid(venue.id, shownDate);
+  const { bottom } = useSafeAreaInsets();
   useLiveSlots(venue.id);
 
   return (
-    <View className="flex-1 gap-3 pt-3">
+    <View className="flex-1 gap-3 pt-3" style={{ paddingBottom: bottom }}>
       <DayStrip venue={venue} value={shownDate} onChange={setWantedDate} />
       <View className="flex-1 overflow-hidden px-5">
         <QueryView query={gridQuery} skeleton={<SkeletonList count={6} className="h-12" />}>

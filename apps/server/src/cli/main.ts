@@ -6,7 +6,6 @@ import { reportsCommand } from "./commands/reports";
 import { serveCommand } from "./commands/serve";
 import { usersCommand } from "./commands/users";
 import { refundsCommand } from "./commands/refunds";
-import { serveCommand } from "./commands/serve";
 import { statementCommand } from "./commands/statement";
 import { venuesCommand } from "./commands/venues";
 

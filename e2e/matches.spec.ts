@@ -9,6 +9,7 @@ import {
   openVenue,
   test,
 } from "./support";
+import { createAccount, enterCode } from "./support/signing-in";
 
 test("a host makes a match, and it appears in a list that is already open", async ({
   server,
@@ -44,7 +45,7 @@ test("a player joins from the list, then leaves and has the share back", async (
   const page = await openAs(player, "/matches");
 
   await page.getByRole("button", { name: "Join" }).click();
-  await expect(page.getByRole("dialog")).toContainText("Leave by Wed 3 Feb, 5:00 pm");
+  await expect(page.getByRole("dialog")).toContainText("leave until Wed 3 Feb, 5:00 pm");
   await page.getByRole("button", { name: "Confirm" }).click();
   await expect(page.getByText("You're in.")).toBeVisible();
   await expect(page.getByText("2 of 10 players")).toBeVisible();
@@ -54,6 +55,27 @@ test("a player joins from the list, then leaves and has the share back", async (
   await page.getByRole("button", { name: "Yes, leave" }).click();
   await expect(page.getByText("1 of 10 players")).toBeVisible();
   expect(await player.call(paymentsApi.totals)).toMatchObject({ paid_npr: 200, net_npr: 0 });
+});
+
+test("a guest signs up on the way to joining, and can then message the host", async ({
+  server,
+  openAs,
+}) => {
+  await openMatch(server);
+  const page = await openAs("guest", "/matches");
+
+  await page.getByRole("button", { name: "Join" }).click();
+  await enterCode(page, server, "nisha@example.com");
+  await createAccount(page, "Nisha Rai", "Player");
+  await page.getByRole("button", { name: "Confirm" }).click();
+  await expect(page.getByText("You're in.")).toBeVisible();
+
+  await page.getByRole("button", { name: "Back" }).click();
+  const card = page.getByRole("group", { name: "Match at Himal Arena" });
+  await expect(card).toContainText(/8 spots left.*Joined/);
+  await card.getByRole("link").click();
+  await page.getByRole("button", { name: "Message Hari Host" }).click();
+  await expect(page.getByRole("heading", { name: "Hari Host" })).toBeVisible();
 });
 
 test("a failed share keeps the spot, and can be paid again", async ({ server, openAs }) => {

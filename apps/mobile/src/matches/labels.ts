@@ -44,7 +44,7 @@ export function leavingTerms(match: PublicMatch, now: Instant) {
     return `It starts in under ${LEAVE_NOTICE_HOURS} hours, which is too late to leave with a refund.`;
   }
   const deadline = leaveDeadline(match);
-  return `Leave by ${dateLabel(nepalDateOf(deadline))}, ${clockLabel(deadline)}, and your share is refunded in full.`;
+  return `You can leave until ${dateLabel(nepalDateOf(deadline))}, ${clockLabel(deadline)}, with a full refund.`;
 }
 
 export const invitationOf = (match: PublicMatch, link: string) =>

@@ -81,7 +81,8 @@ function NewMatchForm({ booking }: { booking: Booking }) {
         onChange={setSpots}
       />
       <NumberStepper
-        label="Your group, with you"
+        label="Your group"
+        format={(count) => (count === 1 ? "Just you" : `You + ${count - 1}`)}
         value={ownSpots}
         min={1}
         max={spots - 1}

@@ -1,9 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import {
   accountApi,
   alertsApi,
   authApi,
   bookingsApi,
+  chatApi,
   commentsApi,
   courtsApi,
   matchesApi,
@@ -168,6 +170,10 @@ describe("a player's deletion", () => {
       await player.call(commentsApi.create, { params: post, body: { body: "I am" } });
       await player.call(postsApi.like, { params: post });
       await player.call(postsApi.report, { params: post, body: {} });
+      const chat = await player.call(chatApi.open, { body: { user_id: host.id } });
+      const socket = await player.connect();
+      socket.send("message.send", { id: randomUUID(), conversation_id: chat.id, body: "Hello" });
+      await socket.next("message.new");
       await owner.call(peopleApi.block, { params: { id: player.id } });
       if (player.phone) {
         const walkIn = { walk_in_name: NAME, walk_in_phone: contact, paid_npr: 500 };

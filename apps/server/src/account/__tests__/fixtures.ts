@@ -1,14 +1,8 @@
-import { imagesApi } from "@futsal/core";
 import { sql } from "kysely";
-import sharp from "sharp";
+import { uploadPicture } from "../../feed/__tests__/fixtures";
 import type { TestClient, TestServer } from "../../testing";
 
-export async function upload(user: TestClient) {
-  const create = { width: 8, height: 8, channels: 3, background: "green" } as const;
-  const body = new FormData();
-  body.set("file", new Blob([new Uint8Array(await sharp({ create }).png().toBuffer())]));
-  return (await user.call(imagesApi.upload, { body })).url;
-}
+export const upload = async (user: TestClient) => (await uploadPicture(user)).url;
 
 /** Searches every column of every table, so that a table added later is searched too. */
 export async function tablesHolding({ db }: TestServer, texts: string[]) {

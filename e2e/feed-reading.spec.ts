@@ -30,6 +30,11 @@ test("nothing moves what is being read, and new posts wait behind a pill", async
 
   await press(page, "New posts");
   await expect(cardWith(page, "Just in")).toBeInViewport();
+
+  await page.mouse.wheel(0, 1500);
+  await expect(cardWith(page, "Just in")).not.toBeInViewport();
+  await page.getByRole("tab", { name: "Feed" }).click();
+  await expect(cardWith(page, "Just in")).toBeInViewport();
 });
 
 test("a cached feed opens without the server, and loses a deleted post on reconnecting", async ({

@@ -5,3 +5,4 @@ export { BlockedScreen } from "./components/people/blocked-screen";
 export { PersonScreen } from "./components/people/person-screen";
 export { PostScreen } from "./components/post-screen";
 export { useLivePosts } from "./hooks";
+export { restartFeed } from "./view";

@@ -6,7 +6,7 @@ export type FeedFilter = { kind?: PostKind; area?: string; author_id?: string };
 // Refetching would move what is being read, so `useFeed` keeps it current in other ways.
 export const feedQuery = (filter: FeedFilter) => ({
   ...pagesFor(postsApi.list, { query: filter }),
-  ...keptOffline,
+  ...(Object.values(filter).some(Boolean) ? {} : keptOffline),
   staleTime: Infinity,
 });
 

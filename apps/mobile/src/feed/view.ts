@@ -13,3 +13,5 @@ export const useFeedView = create<FeedView>(() => ({ onlyMine: false, visit: 0 }
 
 export const showWholeFeed = () =>
   useFeedView.setState(({ visit }) => ({ onlyMine: false, visit: visit + 1 }), true);
+
+export const restartFeed = () => useFeedView.setState(({ visit }) => ({ visit: visit + 1 }));

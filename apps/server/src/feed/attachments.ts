@@ -7,12 +7,13 @@ import {
   type PostedSlot,
   priceOfPeriod,
   problemWithHours,
+  type PublicMatch,
   type Tariff,
   toInstant,
 } from "@futsal/core";
 import { sql } from "kysely";
-import { findMatches } from "../matches";
-import { notFound, refused, type Tx } from "../platform";
+import { matchesSeenBy } from "../matches";
+import { type Db, notFound, refused, type Tx } from "../platform";
 
 // Most posts have nothing attached, and `case` spares them the subqueries.
 
@@ -46,6 +47,17 @@ export const slotColumn = sql<SlotFacts | null>`case when posts.court_id is not 
     from courts, venues
     where courts.id = posts.court_id and venues.id = posts.venue_id and venues.active
   ) facts) end`.as("slot");
+
+export const matchColumn = (db: Db, readerId: string) =>
+  sql<Post["match"]>`case when posts.match_id is not null then (
+    select to_json(seen) from ${matchesSeenBy(db, readerId)} seen where id = posts.match_id
+  ) end`.as("match");
+
+export const presentMatch = (match: PublicMatch): PublicMatch => ({
+  ...match,
+  starts_at: toInstant(match.starts_at),
+  ends_at: toInstant(match.ends_at),
+});
 
 export function presentSlot(facts: SlotFacts, now: Instant): PostedSlot {
   const { court_id, court_name, active, open_hours, claimed } = facts;
@@ -87,9 +99,9 @@ export async function findAttachedVenue(tx: Tx, { venue_id, slot }: NewPost) {
   return venue;
 }
 
-export async function findAttachedMatch(tx: Tx, { match_id }: NewPost) {
-  if (!match_id) return undefined;
-  const [match] = await findMatches(tx.db, null, [match_id]);
-  if (!match) throw notFound("Match");
-  return match;
-}
+export const findAttachedMatch = (tx: Tx, { match_id }: NewPost) =>
+  match_id
+    ? matchesSeenBy(tx.db, null)
+        .where("matches.id", "=", match_id)
+        .executeTakeFirstOrThrow(() => notFound("Match"))
+    : undefined;

@@ -1,62 +1,80 @@
 import type { FeedFilters, Instant, PageQuery, Post } from "@futsal/core";
-import { type InferResult, sql } from "kysely";
-import { findMatches } from "../matches";
-import { anyOf, type Db, notFound, pageByTime, type Platform } from "../platform";
+import { type InferResult, type RawBuilder, sql } from "kysely";
+import { anyOf, type Db, mapPage, notFound, pageByTime, type Platform } from "../platform";
 import { nameKey } from "../search";
-import { authorVenueColumn, presentSlot, slotColumn, venueColumn } from "./attachments";
+import {
+  authorVenueColumn,
+  matchColumn,
+  presentMatch,
+  presentSlot,
+  slotColumn,
+  venueColumn,
+} from "./attachments";
 import { authorOf, type Reader, visiblePosts } from "./visibility";
 
-const NEWEST_FIRST = { table: "posts", time: "created_at", direction: "desc" } as const;
+const NEWEST_FIRST = { table: "feed", time: "created_at", direction: "desc" } as const;
 
 // With `exists`, PostgreSQL may choose to read every like that the reader has ever given.
-const likedBy = (reader: Reader) =>
-  sql<
-    true | null
-  >`(select true from likes where post_id = posts.id and user_id = ${reader?.id ?? null})`;
+const likedColumn = (readerId: string) =>
+  sql<true | null>`(select true from likes where post_id = posts.id and user_id = ${readerId})`.as(
+    "liked",
+  );
 
-const postRows = (db: Db, reader: Reader) =>
-  visiblePosts(db, reader)
-    .select(["posts.id", "body", "kind", "area", "picture", "posts.created_at"])
-    .select(["author_id", "display_name", "avatar_url"])
-    .select(["like_count", "comment_count", "reported_count", likedBy(reader).as("liked")])
-    .select([authorVenueColumn, venueColumn, slotColumn, "match_id"]);
+const postRows = (db: Db, readerId: string) =>
+  visiblePosts(db, { id: readerId })
+    .select(["posts.id", "body", "kind", "area", "area_key", "picture", "posts.created_at"])
+    .select(["author_id", "display_name", "avatar_url", authorVenueColumn])
+    .select(["like_count", "comment_count", "reported_count", likedColumn(readerId)])
+    .select([venueColumn, slotColumn, matchColumn(db, readerId)]);
 
 type PostRow = InferResult<ReturnType<typeof postRows>>[number];
 
-async function presentPosts({ db, clock }: Platform, reader: Reader, rows: PostRow[]) {
-  const matches = await findMatches(
-    db,
-    reader?.id,
-    rows.flatMap((row) => row.match_id ?? []),
-  );
-  const now = clock.now();
-  return rows.map((row): Post => ({
-    ...row,
-    author: authorOf(row),
-    image_url: row.picture?.url ?? null,
-    liked: row.liked ?? false,
-    slot: row.slot && presentSlot(row.slot, now),
-    match: matches.find(({ id }) => id === row.match_id) ?? null,
-  }));
+let textAroundReader: RawBuilder<unknown>[] | undefined;
+
+/** `postRows` is slow to build, and its only parameter is the reader, so its text is built once. */
+function feedOf(db: Db, reader: Reader) {
+  textAroundReader ??= postRows(db, "reader").compile().sql.split(/\$\d+/).map(sql.raw);
+  const rows = sql.join(textAroundReader, sql.val(reader?.id ?? null));
+  return db.selectFrom(sql<PostRow>`(${rows})`.as("feed")).selectAll();
 }
 
+// Written out, since spreading twenty rows takes a twentieth of a page's time.
+const presentPost = (row: PostRow, now: Instant): Post => ({
+  id: row.id,
+  author_id: row.author_id,
+  author: authorOf(row),
+  author_venue: row.author_venue,
+  body: row.body,
+  kind: row.kind,
+  area: row.area,
+  image_url: row.picture?.url ?? null,
+  picture: row.picture,
+  venue: row.venue,
+  slot: row.slot && presentSlot(row.slot, now),
+  match: row.match && presentMatch(row.match),
+  liked: row.liked ?? false,
+  like_count: row.like_count,
+  comment_count: row.comment_count,
+  reported_count: row.reported_count,
+  created_at: row.created_at,
+});
+
 export async function listPosts(
-  platform: Platform,
+  { db, clock }: Platform,
   reader: Reader,
-  { kind, area, author_id, ids, ...paging }: FeedFilters & PageQuery,
+  { kind, area, author_id, ids, ...page }: FeedFilters & PageQuery,
 ) {
-  let rows = postRows(platform.db, reader);
+  let rows = feedOf(db, reader);
   if (kind) rows = rows.where("kind", "=", kind);
   if (area) rows = rows.where("area_key", "=", nameKey(area));
   if (author_id) rows = rows.where("author_id", "=", author_id);
-  if (ids) rows = rows.where("posts.id", "=", anyOf(ids));
-  const page = await pageByTime(rows, NEWEST_FIRST, paging);
-  return { ...page, data: await presentPosts(platform, reader, page.data) };
+  if (ids) rows = rows.where("id", "=", anyOf(ids));
+  const now = clock.now();
+  return mapPage(await pageByTime(rows, NEWEST_FIRST, page), (row) => presentPost(row, now));
 }
 
-export async function getPost(platform: Platform, reader: Reader, id: string) {
-  const rows = await postRows(platform.db, reader).where("posts.id", "=", id).execute();
-  const [post] = await presentPosts(platform, reader, rows);
-  if (!post) throw notFound("Post");
-  return post;
+export async function getPost({ db, clock }: Platform, reader: Reader, id: string) {
+  const row = await feedOf(db, reader).where("id", "=", id).executeTakeFirst();
+  if (!row) throw notFound("Post");
+  return presentPost(row, clock.now());
 }

@@ -5,7 +5,7 @@ import { sweepLapsedHolds, sweepPlayedMatches } from "./service";
 
 export { endMatchOf } from "./hosting";
 export { applyShare, giveUpSpot } from "./joining";
-export { comingSpotsOf, findMatches } from "./reading";
+export { comingSpotsOf, matchesSeenBy } from "./reading";
 export { hostMatch, joinMatch } from "./service";
 
 export const matchesFeature = (context: BookingsContext): Feature => ({

@@ -1,7 +1,7 @@
 import type { Instant, MatchWithPlayers, PageQuery, Person, PublicMatch } from "@futsal/core";
 import { sql } from "kysely";
 import { getPayment } from "../payments";
-import { anyOf, type Db, notFound, pageByTime } from "../platform";
+import { type Db, notFound, pageByTime } from "../platform";
 
 type ViewerId = string | null | undefined;
 
@@ -12,7 +12,7 @@ const mySpot = (viewerId: ViewerId) =>
         where match_players.match_id = matches.id and user_id = ${viewerId}) end`
     : sql<PublicMatch["my_spot"]>`null`;
 
-const matchesSeenBy = (db: Db, viewerId: ViewerId) =>
+export const matchesSeenBy = (db: Db, viewerId: ViewerId) =>
   db
     .selectFrom("matches")
     .innerJoin("venues", "venues.id", "matches.venue_id")
@@ -50,15 +50,6 @@ export const comingSpotsOf = (db: Db, playerId: string, now: Instant): Promise<P
     .where("matches.id", "in", idsWithSpotOf(db, playerId))
     .where(aheadOf(now))
     .execute();
-
-export async function findMatches(
-  db: Db,
-  viewerId: ViewerId,
-  ids: string[],
-): Promise<PublicMatch[]> {
-  if (ids.length === 0) return [];
-  return matchesSeenBy(db, viewerId).where("matches.id", "=", anyOf(ids)).execute();
-}
 
 /** Null for someone who has been suspended or has asked to be deleted. */
 const personIn = (column: string) => sql<Person | null>`(

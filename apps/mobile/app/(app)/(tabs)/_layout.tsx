@@ -2,6 +2,7 @@ import { Redirect, Tabs } from "expo-router";
 import { useHasEntered, useOwnerLanding, useUser } from "@/auth";
 import { useUnreadBadge } from "@/chat";
 import { tabIcon, useTabBarOptions } from "@/components/ui";
+import { restartFeed } from "@/feed";
 
 const tab = (title: string, ...icon: Parameters<typeof tabIcon>) => ({
   title,
@@ -24,7 +25,13 @@ export default function TabsByRole() {
         <Tabs.Screen name="bookings" options={tab("Bookings", "ticket")} />
         <Tabs.Screen name="matches" options={tab("Matches", "football")} />
       </Tabs.Protected>
-      <Tabs.Screen name="feed" options={tab("Feed", "people")} />
+      <Tabs.Screen
+        name="feed"
+        options={tab("Feed", "people")}
+        listeners={({ navigation }) => ({
+          tabPress: () => navigation.isFocused() && restartFeed(),
+        })}
+      />
       <Tabs.Screen name="inbox" options={{ ...tab("Inbox", "chatbubbles"), tabBarBadge }} />
     </Tabs>
   );

@@ -82,7 +82,8 @@ async function higherCeiling(context: SearchContext, filters: VenueFilters): Pro
 
 async function firstWithVenues(context: SearchContext, filters: VenueFilters, ladder: Ladder) {
   for (const change of ladder) {
-    const changed = { ...filters, ...change.set };
+    // A count needs no distances.
+    const changed = { ...filters, ...change.set, lat: null, lng: null };
     for (const name of change.clear) changed[name] = null;
     const { found } = await runSearch(context, changed, { venues: MAX_ALTERNATIVE_COUNT });
     if (found.length > 0) return [{ ...change, venue_count: found.length }];

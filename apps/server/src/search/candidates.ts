@@ -31,52 +31,65 @@ function admits(listing: Listing, { search, wish }: Quest) {
   return !wish.format || listing.courts.some((court) => hasFormat(court, wish));
 }
 
-/**
- * The venues that a search admits, by the best rank that each could have. Where no text or area
- * narrows them, the catalogue is walked in order of distance or name, and only as far as needed.
- */
-export function* candidatesFor(catalogue: Catalogue, quest: Quest, lead: Lead) {
-  const { search, favourites } = quest;
-  const origin = search.sort === "name" ? undefined : quest.origin;
-  const matches = search.q ? catalogue.text.search(search.q) : undefined;
+const sortOrigin = ({ search, origin }: Quest) => (search.sort === "name" ? undefined : origin);
+
+function toCandidate(listing: Listing, quest: Quest, lead: Lead, match = 1): Candidate {
+  const origin = sortOrigin(quest);
+  return {
+    mismatch: quest.search.sort ? 0 : Math.round(1000 * (1 - match)),
+    unpinned: quest.favourites?.has(listing.id) ? 0 : 1,
+    lead: lead.atBest(listing),
+    distance: origin ? metresBetween(origin, listing) : 0,
+    name: listing.sortName,
+    id: listing.id,
+    listing,
+    offers: [],
+  };
+}
+
+function* rankingAll(catalogue: Catalogue, quest: Quest, lead: Lead) {
+  const { q, area } = quest.search;
+  const matches = q ? catalogue.text.search(q) : undefined;
+  const narrowed = area ? catalogue.areas.listingsIn(area) : matches?.keys();
   const waiting = new TinyQueue<Candidate>([], compareRanks);
-
-  function enqueue(listing: Listing) {
+  for (const listing of narrowed ?? catalogue.listings.values()) {
     const match = matches ? matches.get(listing) : 1;
-    if (!match || !admits(listing, quest)) return undefined;
-    const candidate: Candidate = {
-      mismatch: search.sort ? 0 : Math.round(1000 * (1 - match)),
-      unpinned: favourites?.has(listing.id) ? 0 : 1,
-      lead: lead.atBest(listing),
-      distance: origin ? metresBetween(origin, listing) : 0,
-      name: listing.sortName,
-      id: listing.id,
-      listing,
-      offers: [],
-    };
-    waiting.push(candidate);
-    return candidate;
-  }
-
-  const narrowed = search.area ? catalogue.areas.listingsIn(search.area) : matches?.keys();
-  if (narrowed || search.bounds || search.venue_id || lead.floor === undefined) {
-    for (const listing of narrowed ?? catalogue.listings.values()) enqueue(listing);
-  } else {
-    [...(favourites ?? [])].flatMap((id) => catalogue.listings.get(id) ?? []).forEach(enqueue);
-    for (const listing of origin ? catalogue.nearestFirst(origin) : catalogue.byName()) {
-      const reached = !favourites?.has(listing.id) && enqueue(listing);
-      if (!reached) continue;
-      const { mismatch, unpinned, distance, name } = reached;
-      const bestAhead = {
-        mismatch,
-        unpinned,
-        lead: lead.floor,
-        distance,
-        name: origin ? "" : name,
-        id: "",
-      };
-      while (compareRanks(waiting.peek()!, bestAhead) < 0) yield waiting.pop()!;
-    }
+    if (match && admits(listing, quest)) waiting.push(toCandidate(listing, quest, lead, match));
   }
   while (waiting.length > 0) yield waiting.pop()!;
+}
+
+/** Goes by distance or name, and hands a venue on once none further along could come before it. */
+function* walking(catalogue: Catalogue, quest: Quest, lead: Lead, floor: number) {
+  const origin = sortOrigin(quest);
+  const pinned = [...(quest.favourites ?? [])]
+    .flatMap((id) => catalogue.listings.get(id) ?? [])
+    .filter((listing) => admits(listing, quest))
+    .map((listing) => toCandidate(listing, quest, lead));
+  const waiting = new TinyQueue(pinned, compareRanks);
+
+  for (const listing of origin ? catalogue.nearestFirst(origin) : catalogue.byName()) {
+    if (quest.favourites?.has(listing.id) || !admits(listing, quest)) continue;
+    const reached = toCandidate(listing, quest, lead);
+    waiting.push(reached);
+    const { distance, name } = reached;
+    const bestAhead = {
+      mismatch: 0,
+      unpinned: 1,
+      lead: floor,
+      distance,
+      name: origin ? "" : name,
+      id: "",
+    };
+    while (compareRanks(waiting.peek()!, bestAhead) < 0) yield waiting.pop()!;
+  }
+  while (waiting.length > 0) yield waiting.pop()!;
+}
+
+/** The venues that a search admits, by the best rank that each could have. */
+export function candidatesFor(catalogue: Catalogue, quest: Quest, lead: Lead) {
+  const { q, area, bounds, venue_id } = quest.search;
+  return (q ?? area ?? bounds ?? venue_id) || lead.floor === undefined
+    ? rankingAll(catalogue, quest, lead)
+    : walking(catalogue, quest, lead, lead.floor);
 }

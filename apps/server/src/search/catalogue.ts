@@ -2,7 +2,7 @@ import { Mutex } from "async-mutex";
 import type { Db } from "../platform";
 import { Areas } from "./areas";
 import type { ReadTakenHours } from "./free-slots";
-import { outwardWalk, type Position } from "./geography";
+import { PlaceIndex, type Position } from "./geography";
 import { type Listing, toListing } from "./listing";
 import { compareText } from "./order";
 import * as queries from "./queries";
@@ -26,7 +26,7 @@ export class Catalogue {
   readonly #catchingUp = new Mutex();
   #version = 0;
   #byName: Listing[] | undefined;
-  #nearestFirst: ((origin: Position) => Iterable<Listing>) | undefined;
+  #byPlace: PlaceIndex<Listing> | undefined;
 
   constructor(private readonly db: Db) {}
 
@@ -38,8 +38,8 @@ export class Catalogue {
   }
 
   nearestFirst(origin: Position) {
-    this.#nearestFirst ??= outwardWalk([...this.listings.values()]);
-    return this.#nearestFirst(origin);
+    this.#byPlace ??= new PlaceIndex([...this.listings.values()]);
+    return this.#byPlace.nearestFirst(origin);
   }
 
   /**
@@ -90,7 +90,7 @@ export class Catalogue {
     }
     this.areas.replace(gone, added);
     this.#byName = undefined;
-    this.#nearestFirst = undefined;
+    this.#byPlace = undefined;
     this.#version = changes.at(-1)!.version;
   }
 }

@@ -29,39 +29,48 @@ function* runsOfStarts(prospects: Prospect[], wish: Wish) {
   if (run.length > 0) yield run;
 }
 
+type CourtLoad = { court: ListedCourt; takenBits: number };
+
+function offersIn(run: number[], listing: Listing, loads: CourtLoad[], wish: Wish) {
+  const offers: Offer[] = [];
+  for (const start of run) {
+    const wishedBits = ((1 << wish.hours) - 1) << (start - run[0]!);
+    let best: Offer | undefined;
+    for (const { court, takenBits } of loads) {
+      if (takenBits & wishedBits) continue;
+      const price = priceFrom(court, start, wish);
+      if (price < (best?.price ?? Infinity)) best = { court, start, price };
+    }
+    if (best && isOnSale(listing, start, wish)) offers.push(best);
+  }
+  return offers;
+}
+
 async function addOffers(
   prospects: Prospect[],
   runs: number[][],
   wish: Wish,
   read: ReadTakenHours,
 ) {
-  const courtsByProspect = prospects.map(({ listing }) =>
-    listing.courts.filter((court) => couldSuit(court, wish)),
-  );
-  const taken = await read(
-    courtsByProspect.flat().map((court) => court.id),
-    runs.map((run) => ({ first: run[0]!, last: run.at(-1)! + wish.hours - 1 })),
-  );
-
-  const wishedBits = 2 ** wish.hours - 1;
-  let courtsBefore = 0;
-  prospects.forEach(({ listing, offers }, place) => {
-    const courts = courtsByProspect[place]!;
-    runs.forEach((run, runPlace) => {
-      for (const start of run) {
-        if (!isOnSale(listing, start, wish)) continue;
-        let best: Offer | undefined;
-        courts.forEach((court, courtPlace) => {
-          const takenBits = taken[(courtsBefore + courtPlace) * runs.length + runPlace]!;
-          if ((takenBits >> (start - run[0]!)) & wishedBits) return;
-          const price = priceFrom(court, start, wish);
-          if (price < (best?.price ?? Infinity)) best = { court, start, price };
-        });
-        if (best) offers.push(best);
-      }
-    });
-    courtsBefore += courts.length;
+  const courtIds: string[] = [];
+  const asked = prospects.map(({ listing, offers }) => {
+    const courts = listing.courts.filter((court) => couldSuit(court, wish));
+    const firstCourt = courtIds.length;
+    for (const court of courts) courtIds.push(court.id);
+    return { listing, offers, courts, firstCourt };
   });
+  const stretches = runs.map((run) => ({ first: run[0]!, last: run.at(-1)! + wish.hours - 1 }));
+  const taken = await read(courtIds, stretches);
+
+  for (const { listing, offers, courts, firstCourt } of asked) {
+    runs.forEach((run, stretch) => {
+      const loads = courts.map((court, place) => ({
+        court,
+        takenBits: taken[(firstCourt + place) * runs.length + stretch]!,
+      }));
+      offers.push(...offersIn(run, listing, loads, wish));
+    });
+  }
 }
 
 /**

@@ -3,7 +3,8 @@ import { around, distance } from "geokdbush";
 import KDBush from "kdbush";
 
 const PLACES_PER_LEAF = 16;
-const FIRST_RING = 48;
+const FIRST_RING = 40;
+const RING_GROWTH = 3;
 
 export type Position = { lat: number; lng: number };
 
@@ -13,15 +14,21 @@ export const metresBetween = (a: Position, b: Position) =>
 export const isWithin = ({ lat, lng }: Position, { south, west, north, east }: MapBounds) =>
   lat >= south && lat <= north && lng >= west && lng <= east;
 
-/** Indexes places, and returns a walk through them that costs only as much as is taken of it. */
-export function outwardWalk<Place extends Position>(places: Place[]) {
-  const tree = new KDBush(places.length, PLACES_PER_LEAF);
-  for (const { lng, lat } of places) tree.add(lng, lat);
-  tree.finish();
+export class PlaceIndex<Place extends Position> {
+  readonly #tree: KDBush;
 
-  return function* nearestFirst({ lng, lat }: Position) {
-    for (let passed = 0, ring = FIRST_RING; passed < places.length; passed = ring, ring *= 6) {
-      for (const place of around(tree, lng, lat, ring).slice(passed)) yield places[place]!;
+  constructor(private readonly places: Place[]) {
+    this.#tree = new KDBush(places.length, PLACES_PER_LEAF);
+    for (const { lng, lat } of places) this.#tree.add(lng, lat);
+    this.#tree.finish();
+  }
+
+  /** Searches ever wider rings, so it costs only as much as is taken of it. */
+  *nearestFirst({ lng, lat }: Position) {
+    for (let passed = 0, ring = FIRST_RING; ; passed = ring, ring *= RING_GROWTH) {
+      const nearest = around(this.#tree, lng, lat, ring);
+      for (const index of nearest.slice(passed)) yield this.places[index]!;
+      if (nearest.length < ring) return;
     }
-  };
+  }
 }

@@ -89,6 +89,7 @@ export function priceFrom(court: ListedCourt, start: number, wish: Wish) {
 
 export const couldSuit = (court: ListedCourt, wish: Wish) =>
   hasFormat(court, wish) &&
+  court.lowestPrice <= wish.maxPrice &&
   wish.clockStarts.some((start) => priceFrom(court, start, wish) < Infinity);
 
 export function lowestPriceAt(listing: Listing, wish: Wish) {

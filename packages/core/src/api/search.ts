@@ -14,7 +14,7 @@ export const MAX_SEARCH_LENGTH = 100;
 export const FREE_SLOTS_PER_CARD = 3;
 export const MAX_MAP_PINS = 300;
 /** Counting stops here, so this many means "or more". */
-export const MAX_ALTERNATIVE_COUNT = 100;
+export const MAX_ALTERNATIVE_COUNT = 50;
 
 const decimal = (range: z.ZodNumber) =>
   z

@@ -12,6 +12,7 @@ import {
   sheet,
   ticket,
 } from "./support/booking";
+import { createAccount, enterCode } from "./support/signing-in";
 
 test("three taps and one write lead from Home to a confirmed booking", async ({
   server,
@@ -114,12 +115,8 @@ test("a guest signs in on the way and carries on with the same hours", async ({
   await button(page, "Increase Length").click();
   await button(page, "Pay NPR 1200").click();
 
-  await page.getByLabel("Phone or e-mail").fill("9841234567");
-  await button(page, "Send code").click();
-  await page.getByLabel("One-time code").waitFor();
-  await page.getByLabel("One-time code").fill(server.codes.get("+9779841234567") ?? "");
-  await page.getByLabel("Your name").fill("Asha");
-  await button(page, "Create account").click();
+  await enterCode(page, server, "asha@example.com");
+  await createAccount(page, "Asha", "Player");
   await button(page, "Confirm").click();
 
   await expectConfirmed(page);

@@ -1,4 +1,4 @@
-export { bookingQuery, showBooking } from "./api";
+export { showBooking } from "./api";
 export { CheckoutScreen } from "./components/checkout/checkout-screen";
 export { BookingMoney } from "./components/detail/booking-money";
 export { BookingScreen } from "./components/detail/booking-screen";

@@ -11,7 +11,7 @@ import {
   plusMinutes,
 } from "@futsal/core";
 import { router } from "expo-router";
-import { call, errorMessage, newId, RequestError } from "@/api";
+import { call, errorMessage, newId, RequestError, unanswered as noAnswer } from "@/api";
 import { serverNow } from "@/lib/clock";
 import { privateStore, restored } from "@/lib/device-store";
 import { toast } from "@/lib/toast";
@@ -96,7 +96,7 @@ async function askUntilAnswered(sent: Sent) {
       );
       await new Promise((resolve) => setTimeout(resolve, pauseMs));
       // Signing out wipes it, and it must not go out under the next user's name.
-      if (!unansweredFor(subjectOf(sent))) throw error;
+      if (!unansweredFor(subjectOf(sent))) throw noAnswer("unreachable");
     }
   }
 }

@@ -1,4 +1,5 @@
 import { isStanding } from "@futsal/core";
+import { useDeferredValue } from "react";
 import { SignedInOnly } from "@/auth";
 import { DetailScreen, FadeDown, QueryView, SkeletonList } from "@/components/ui";
 import { NEEDS_CONNECTION } from "@/payments";
@@ -15,6 +16,8 @@ import { Ticket } from "./ticket";
 
 function BookingParts({ booking }: { booking: KnownBooking }) {
   const heldUntil = booking.status === "pending" ? booking.expires_at : null;
+  // The ticket is what the player is waiting for, so it is drawn first.
+  const isTicketShown = useDeferredValue(true, false);
   return (
     <FadeDown className="gap-5">
       {heldUntil ? (
@@ -23,10 +26,16 @@ function BookingParts({ booking }: { booking: KnownBooking }) {
         <StatusNotice booking={booking} />
       )}
       <Ticket booking={booking} admits={isStanding(booking) && !heldUntil} />
-      <BookingMoney booking={booking}>{!heldUntil && <PayInApp booking={booking} />}</BookingMoney>
-      <GameActions booking={booking} />
-      <BookingTimeline booking={booking} />
-      <CancelBooking booking={booking} by="player" />
+      {isTicketShown && (
+        <>
+          <BookingMoney booking={booking}>
+            {!heldUntil && <PayInApp booking={booking} />}
+          </BookingMoney>
+          <GameActions booking={booking} />
+          <BookingTimeline booking={booking} />
+          <CancelBooking booking={booking} by="player" />
+        </>
+      )}
     </FadeDown>
   );
 }

@@ -49,7 +49,7 @@ export function BookingCard({ booking }: BookingCardProps) {
           {booking.venue_name}
         </Text>
         <Text variant="small" tone="muted">
-          {whenLabel(booking, now)} · {booking.court_name}
+          {whenLabel(booking, now)}
         </Text>
         <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
           <BookingStatusBadge booking={booking} />

@@ -65,8 +65,10 @@ function BookAgainRow({ venue, slot }: Offer) {
 
 const refreshUsual = () => refresh(bookingsApi.usual);
 
+type NextGameProps = { className?: string };
+
 /** Home's shortcuts for a regular: the next ticket, and the next free turn of the usual slot. */
-export function NextGame({ className = "" }: { className?: string }) {
+export function NextGame({ className = "" }: NextGameProps) {
   const game = itemsOf(useUpcomingBookings().data).find(isStanding);
   const usual = useQuery({ ...queryFor(bookingsApi.usual), enabled: useIsPlayer() }).data;
   const hasNotices = useHasPurchaseNotices();

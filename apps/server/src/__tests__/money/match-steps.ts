@@ -62,7 +62,9 @@ export async function leave(world: World) {
   const game = someMatch(world);
   if (!game?.match) return;
   const { id, holds, joined } = game.match;
-  const player = world.playerWith(world.pick([...joined, ...holds.keys()]));
+  const player = world.pick(
+    world.players.filter((each) => joined.has(each.id) || holds.has(each.id)),
+  );
   if (!player) return;
 
   const hasLeft = await accepted(

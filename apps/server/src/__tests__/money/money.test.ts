@@ -18,6 +18,7 @@ import { DAY } from "./model";
 import { callBack, passTime } from "./outside-steps";
 import { createWorld, instantOf, type World } from "./world";
 
+// For a long search: MONEY_RUNS=30 PROPERTY_SEED=1 npx vitest run __tests__/money
 const RUNS = Number(process.env.MONEY_RUNS ?? 2);
 const STEPS_A_RUN = 300;
 
@@ -123,6 +124,7 @@ test(
     }
 
     await fc.assert(fc.asyncProperty(rolls, run), { numRuns: RUNS });
-    expect(STATES_TO_REACH.filter((state) => !reached.has(state))).toEqual([]);
+    const missed = STATES_TO_REACH.filter((state) => !reached.has(state));
+    expect(missed, "This seed needs more MONEY_RUNS to reach every state").toEqual([]);
   },
 );

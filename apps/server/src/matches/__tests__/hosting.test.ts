@@ -183,6 +183,34 @@ describe("the host's money", () => {
     });
   });
 
+  test("a balance that a share overtakes is partly returned, and never twice", async ({
+    server,
+  }) => {
+    const { gateway } = server;
+    const { owner, host, booking, match } = await openMatch(server);
+    gateway.answer = "later";
+    const { payments } = await host.call(bookingsApi.pay, {
+      params: booking,
+      body: { kind: "balance" },
+    });
+    gateway.answer = "succeeded";
+    await joinAsNewPlayer(server, match);
+    await owner.call(bookingsApi.pay, {
+      params: booking,
+      body: { method: "cash", amount_npr: 500 },
+    });
+
+    await gateway.callBack(payments.at(-1)!.id, "succeeded");
+    expect(gateway.refunded()).toEqual([700]);
+
+    await host.call(bookingsApi.cancel, { params: booking, body: {} });
+    expect(gateway.held()).toBe(0);
+    expect(await host.call(paymentsApi.totals)).toMatchObject({
+      net_npr: 0,
+      owed_by_venues_npr: 500,
+    });
+  });
+
   test("shares are taken although the host has paid in full, and go back to the host", async ({
     server,
   }) => {

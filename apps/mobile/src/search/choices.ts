@@ -14,7 +14,7 @@ import {
 } from "@futsal/core";
 import { DAY_PART_NAMES, type DayPart, startLabel, startsAhead } from "./times";
 
-const CEILINGS = [1000, 1200, 1500, 1800, 2000, 2500, 3000];
+const CEILINGS = [1000, 1200, 1500, 1800, 2000, 2500];
 
 const labelled = <Value>(values: readonly Value[], labelOf: (value: Value) => string) =>
   [...new Set(values)].map((value) => ({ value, label: labelOf(value) }));

@@ -8,7 +8,7 @@ import { ChipGroup, PagedList, Text } from "@/components/ui";
 import { useAreas } from "@/venues";
 import type { Search } from "../api";
 import * as choices from "../choices";
-import { changeFilters, sortOf } from "../filters";
+import { changeFilters } from "../filters";
 import type { VenueResults } from "../hooks";
 import { usePosition } from "../position";
 import { NoMatches } from "./no-matches";
@@ -42,7 +42,7 @@ function AreaQuestion() {
 type ResultListProps = { search: Search; results: VenueResults };
 
 export function ResultList({ search, results }: ResultListProps) {
-  const { filters, here } = search;
+  const { filters } = search;
   const list = useRef<FlashListRef<VenueCard>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
   const hasVenues = itemsOf(results.data).length > 0;

@@ -1,7 +1,7 @@
+import { boundsParam, countLabel, type MapBounds } from "@futsal/core";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { boundsParam, countLabel, type MapBounds } from "@futsal/core";
 import { itemsOf, useRefetchOnFocus } from "@/api";
 import { Button, Card, ErrorCard, ScreenScroll, Spinner, Text } from "@/components/ui";
 import { openVenue, VenueMap } from "@/venues";
@@ -11,6 +11,7 @@ import type { VenueResults } from "../hooks";
 import { townOf } from "../town";
 import { NoMatches } from "./no-matches";
 import { ResultCard, ResultSkeletons } from "./result-card";
+import { ViewedVenues } from "./viewed-venues";
 
 type ResultMapProps = { search: Search; results: VenueResults };
 
@@ -49,7 +50,10 @@ export function ResultMap({ search, results }: ResultMapProps) {
     return (
       <ScreenScroll onRefresh={query.refetch}>
         {query.isLoadingError ? (
-          <ErrorCard error={query.error} onRetry={query.refetch} />
+          <>
+            <ErrorCard error={query.error} onRetry={query.refetch} />
+            <ViewedVenues />
+          </>
         ) : (
           <NoMatches search={search} />
         )}
@@ -61,18 +65,20 @@ export function ResultMap({ search, results }: ResultMapProps) {
     if (busy) return "Finding venues…";
     if (pins.length === 0) return "No venues match here. Move the map or zoom out.";
     if (query.data?.has_more) return "Zoom in and search again to see every venue";
-    return `${countLabel(pins.length, "venue")} · NPR an hour`;
+    return `${countLabel(pins.length, "venue")} · hourly prices in NPR`;
   }
 
   const offerToSearch = (bounds: MapBounds) =>
     boundsParam(bounds) !== (filters.bounds && boundsParam(filters.bounds)) && (
-      <Button
-        size="small"
-        icon="search"
-        label="Search this area"
-        onPress={() => changeFilters({ ...ANYWHERE, bounds })}
-        className="absolute top-3 self-center"
-      />
+      <View className="absolute top-3 self-center overflow-hidden rounded-control border border-action">
+        <Button
+          variant="secondary"
+          size="small"
+          icon="search"
+          label="Search this area"
+          onPress={() => changeFilters({ ...ANYWHERE, bounds })}
+        />
+      </View>
     );
 
   return (

@@ -65,9 +65,9 @@ type VenueScreenProps = Browsed & { id: string };
 export function VenueScreen({ id, ...browsed }: VenueScreenProps) {
   const query = useVenue(id);
   useRefetchOnFocus(query.refetch);
-  if (isRefusal(query.error, "not_found")) return <VenueGone />;
+  const { data, error } = query;
+  if (isRefusal(error) && (error.status === 404 || error.fields?.id)) return <VenueGone />;
 
-  const { data } = query;
   return (
     <DetailScreen
       scroll={false}

@@ -59,7 +59,8 @@ function SizedMap(props: SizedMapProps) {
   /** Zooms in until a crowd parts. Venues that share one spot are chosen in turn. */
   function open({ lead, members }: Crowd<MapPin>) {
     if (members.length > 1 && view.scale < STREET_SCALE) {
-      return move(() => viewAround(members, size, Math.min(view.scale * 6, STREET_SCALE)));
+      const around = viewAround(members, size, STREET_SCALE);
+      return move(() => ({ ...around, scale: Math.max(around.scale, zoomedBy(view, 1.5).scale) }));
     }
     centreOn(lead);
     const ids = members.map(({ id }) => id).sort();

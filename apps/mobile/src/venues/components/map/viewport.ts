@@ -10,7 +10,7 @@ export type Viewport = Point & Size & { scale: number };
 export const KATHMANDU: Point = { lat: 27.7, lng: 85.324 };
 
 const COUNTRY_SCALE = 30;
-const NEIGHBOURHOOD_SCALE = 12_000;
+const NEIGHBOURHOOD_SCALE = 8000;
 export const STREET_SCALE = 200_000;
 /** Room for a pin that stands at the edge. */
 const MARGIN = 52;
@@ -62,7 +62,7 @@ function extentOf(values: number[]) {
 
 /** The closest view that holds all the points. */
 export function viewAround(points: Point[], size: Size, closest = NEIGHBOURHOOD_SCALE): Viewport {
-  if (points.length === 0) return viewAround([KATHMANDU], size, closest / 3);
+  if (points.length === 0) return viewAround([KATHMANDU], size, closest / 2);
   const lats = extentOf(points.map((point) => point.lat));
   const lngs = extentOf(points.map((point) => point.lng));
   const roomIn = (pixels: number) => Math.max(pixels - 2 * MARGIN, 1);

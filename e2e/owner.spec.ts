@@ -189,6 +189,26 @@ test("the venue editor asks before losing changes, and saves a photo and an amen
   });
 });
 
+test("offline, the schedule stays readable and tells its age by the server's clock", async ({
+  server,
+  openAs,
+}) => {
+  const { owner, court } = await openVenue(server);
+  await book(await server.signUp("player", { name: "Sita" }), court, {
+    starts_at: at(10),
+    hours: 2,
+  });
+  const page = await openAs(owner);
+  await expect(button(page, "10 am, Court A, Sita, 2800 due")).toBeVisible();
+
+  await page.context().setOffline(true);
+
+  await expect(
+    page.getByText(/needs a connection\. Updated .*(seconds|minutes?) ago/),
+  ).toBeVisible();
+  await expect(button(page, "11 am, Court A, Sita, to 12 pm")).toBeVisible();
+});
+
 test("an owner switches venues, and the dashboard remembers which", async ({ server, openAs }) => {
   const { owner } = await openVenue(server);
   const second = await owner.call(venuesApi.create, { body: { ...VENUE, name: "Patan Pitch" } });

@@ -15,8 +15,8 @@ function pentagon(radius: number) {
 function ball(color: string, radius: number) {
   const panels = FIFTHS.map(
     (degrees) => `<g transform="rotate(${degrees})">
-      <path d="M0,-34 V-66"/>
-      <g transform="translate(0,-98) rotate(180)">${pentagon(32)}</g>
+      <path d="M0,-34 V-70"/>
+      <g transform="translate(0,-114) rotate(180)">${pentagon(46)}</g>
     </g>`,
   );
   return `<clipPath id="ball"><circle r="100"/></clipPath>

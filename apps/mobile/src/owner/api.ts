@@ -4,6 +4,7 @@ import {
   bookingsApi,
   courtsApi,
   type NepalDate,
+  nepalDateOf,
   netPaid,
   type NewBlock,
   type NewCourt,
@@ -14,12 +15,14 @@ import {
 } from "@futsal/core";
 import { call, callOnce, keptOffline, pagesFor, queryFor, refresh } from "@/api";
 import { showBooking } from "@/bookings";
+import { serverNow } from "@/lib/clock";
 
 export const myVenuesQuery = { ...pagesFor(venuesApi.mine), ...keptOffline };
 
 export const dashboardQuery = (id: string, date: NepalDate) => ({
   ...queryFor(ownerApi.dashboard, { params: { id }, query: { date } }),
-  ...keptOffline,
+  // Only today's, since a few weeks of busy days would fill the device's cache.
+  ...(date === nepalDateOf(serverNow()) && keptOffline),
 });
 
 export const refreshDashboard = () => refresh(ownerApi.dashboard);

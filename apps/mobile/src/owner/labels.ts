@@ -2,6 +2,7 @@ import {
   type Court,
   dateLabel,
   formatLabel,
+  FORMER_USER,
   gameTimeLabel,
   hourLabel,
   type Instant,
@@ -15,7 +16,7 @@ import {
   scheduleSpan,
 } from "@futsal/core";
 
-export const bookerLabel = (name: string | null) => name ?? "Former user";
+export const bookerLabel = (name: string | null) => name ?? FORMER_USER;
 
 export function courtSummary(court: Court) {
   const peak = court.peak_price_npr ? `, peak ${nprLabel(court.peak_price_npr)}` : "";

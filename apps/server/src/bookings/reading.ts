@@ -22,7 +22,11 @@ export async function readBooking(
   const now = clock.now();
   return {
     ...booking,
-    payments,
+    // The gateway's page is for the payer alone.
+    payments:
+      viewer.role === "owner"
+        ? payments.map((each) => ({ ...each, checkout_url: null }))
+        : payments,
     refund_if_cancelled_npr: canCancel(booking, viewer.role, now)
       ? refundOnCancel(booking, viewer.role, now)
       : null,

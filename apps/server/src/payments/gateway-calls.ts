@@ -7,8 +7,8 @@ import { settleCharge, settleRefund } from "./settling";
 
 // Under the app's 15 seconds, so that the player hears "pending" and not silence.
 const GATEWAY_TIMEOUT_MS = 10_000;
-// About an hour's worth. Refunds are tried for ever.
-const MAX_CHARGE_RETRIES = 6;
+// About a week's worth, since the money may have been taken. Refunds are tried for ever.
+const MAX_CHARGE_RETRIES = 7 * 24;
 
 export const firstRetryAfter = (now: Instant) => plusMinutes(now, 0.25);
 
@@ -25,7 +25,10 @@ async function startAtGateway(
   charge: PaymentRow,
 ) {
   const { id: payment_id, booking_id, amount_npr, tries } = charge;
-  if (tries > MAX_CHARGE_RETRIES) return settleCharge(context, { payment_id, status: "failed" });
+  if (tries > MAX_CHARGE_RETRIES) {
+    context.log.error({ payment: payment_id }, "gave up on a charge; check it with the provider");
+    return settleCharge(context, { payment_id, status: "failed" });
+  }
 
   const started = await answerInTime(gateway.start(booking_id, amount_npr, payment_id));
   const { status, provider_ref, checkout_url } = started;
@@ -45,7 +48,7 @@ async function callGateway(context: PaymentsContext, payment: PaymentRow) {
   const done = await answerInTime(
     gateway.refund(payment.charge_id, payment.amount_npr, payment.id),
   );
-  await transact(context, (tx) => settleRefund(tx, payment, done.provider_ref));
+  await transact(context, (tx) => settleRefund(tx, payment, done?.provider_ref));
 }
 
 /** The row is committed first. If the call fails, or the process dies, its `retry_at` comes due. */

@@ -31,7 +31,7 @@ export type PaymentGateway = {
     paymentId: string,
     amountNpr: number,
     refundId: string,
-  ): Promise<{ provider_ref?: string }>;
+  ): Promise<{ provider_ref?: string } | void>;
   /** Verifies a callback and says what it reports, or returns nothing if it is not genuine. */
   readCallback?(request: CallbackRequest): Promise<ChargeOutcome | undefined>;
 };

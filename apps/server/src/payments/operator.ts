@@ -54,7 +54,7 @@ export async function amountsOwedToVenues(db: Db, { starts_at, ends_at }: Period
       name as venue, area, display_name as owner, coalesce(phone, email) as owner_contact
     from totals
     join venues on venues.id = venue_id
-    join users on users.id = owner_id
+    left join users on users.id = owner_id
     order by name, venue_id`.execute(db);
   return rows;
 }

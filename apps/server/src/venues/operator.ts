@@ -7,7 +7,7 @@ import { refuseWhileBooked } from "./venues";
 export const listAllVenues = (db: Db) =>
   db
     .selectFrom("venues")
-    .innerJoin("users", "users.id", "venues.owner_id")
+    .leftJoin("users", "users.id", "venues.owner_id")
     .select(["venues.id", "name", "area", "active", "barred"])
     .select(({ fn }) => fn.coalesce("phone", "email").as("owner"))
     .orderBy("name")

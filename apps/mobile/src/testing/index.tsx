@@ -35,6 +35,7 @@ export const aUser = (differences: Partial<User> = {}): User => ({
   avatar_url: null,
   phone: "+9779841234567",
   email: null,
+  push_token: null,
   muted_notifications: [],
   deletion_requested_at: null,
   created_at: "2027-01-01T00:00:00.000Z",

@@ -6,7 +6,7 @@ import { authRoutes } from "./routes";
 export { CODE_LIFE_MINUTES } from "./codes";
 export type { CodeSender } from "./context";
 export { blockedEitherWay, getPresentUser, lockUser } from "./people";
-export { insertUser, changeUser } from "./queries";
+export { changeUser, insertUser, IS_PRESENT } from "./queries";
 export { identify, signOutEverywhere } from "./sessions";
 
 export const authFeature = (auth: AuthContext): Feature => ({

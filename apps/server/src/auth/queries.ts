@@ -1,4 +1,5 @@
 import type { Instant } from "@futsal/core";
+import { sql } from "kysely";
 import type { Db, NewRow, RowChange, Tx } from "../platform";
 
 /** Makes the contact's row if it has none, so that there is always one to queue on. */
@@ -19,6 +20,9 @@ export const deleteCode = (db: Db, contactHash: string) =>
 export const deleteCodesSentBefore = (db: Db, time: Instant) =>
   db.deleteFrom("sign_in_codes").where("sent_at", "<", time).execute();
 
+/** Holds for a row of `users` that has neither been suspended nor asked to be deleted. */
+export const IS_PRESENT = sql<boolean>`(suspended_at is null and deletion_requested_at is null)`;
+
 export const findUserBy = (db: Db, column: "id" | "phone" | "email", value: string) =>
   db.selectFrom("users").selectAll().where(column, "=", value).executeTakeFirst();
 
@@ -34,10 +38,12 @@ export const insertSession = (tx: Tx, user_id: string, token_hash: string) =>
 export const deleteSessionsBy = (db: Db, column: "token_hash" | "user_id", value: string) =>
   db.deleteFrom("sessions").where(column, "=", value).execute();
 
+/** A sign-in that races a suspension or a deletion can leave a session behind, which must not count. */
 export const findViewer = (db: Db, tokenHash: string) =>
   db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.user_id")
     .select(["users.id", "role", "display_name", "token_hash"])
     .where("token_hash", "=", tokenHash)
+    .where(IS_PRESENT)
     .executeTakeFirst();

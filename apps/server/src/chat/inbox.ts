@@ -1,6 +1,6 @@
 import { type Conversation, FORMER_USER, type PageQuery } from "@futsal/core";
 import { type InferResult, sql } from "kysely";
-import { blockedEitherWay } from "../auth";
+import { blockedEitherWay, IS_PRESENT } from "../auth";
 import { type Db, mapPage, notFound, pageByTime } from "../platform";
 
 /** Those with whom a user can exchange messages. Everyone else is a "Former user" to them. */
@@ -8,8 +8,7 @@ export const reachableBy = (db: Db, userId: string) =>
   db
     .selectFrom("users")
     .select(["id", "display_name", "avatar_url"])
-    .where("suspended_at", "is", null)
-    .where("deletion_requested_at", "is", null)
+    .where(IS_PRESENT)
     .where("id", "not in", blockedEitherWay(userId));
 
 const entriesOf = (db: Db, userId: string) =>

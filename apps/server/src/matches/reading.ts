@@ -1,5 +1,6 @@
 import type { Instant, MatchWithPlayers, PageQuery, Person, PublicMatch } from "@futsal/core";
 import { sql } from "kysely";
+import { IS_PRESENT } from "../auth";
 import { getPayment } from "../payments";
 import { type Db, notFound, pageByTime } from "../platform";
 
@@ -55,7 +56,7 @@ export const comingSpotsOf = (db: Db, playerId: string, now: Instant): Promise<P
 const personIn = (column: string) => sql<Person | null>`(
   select json_build_object('id', id, 'display_name', display_name, 'avatar_url', avatar_url)
   from users
-  where id = ${sql.ref(column)} and suspended_at is null and deletion_requested_at is null)`;
+  where id = ${sql.ref(column)} and ${IS_PRESENT})`;
 
 const paidPlayers = sql<(Person | null)[]>`(
   select coalesce(json_agg(${personIn("user_id")} order by joined_at, payment_id), '[]')

@@ -22,6 +22,7 @@ export const user = person.extend({
   role: z.enum(ROLES),
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  push_token: z.string().nullable(),
   muted_notifications: z.array(z.enum(NOTIFICATION_KINDS)),
   deletion_requested_at: z.iso.datetime().nullable(),
   created_at: z.iso.datetime(),

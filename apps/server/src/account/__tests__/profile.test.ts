@@ -51,13 +51,11 @@ test("a muted kind of notification is neither stored nor pushed", async ({ serve
   expect(server.pushes.filter(({ kind }) => kind === "match_joined")).toHaveLength(1);
 });
 
-test("a push token belongs to whoever used its phone last, and is never sent back", async ({
-  server,
-}) => {
+test("a push token belongs to whoever used its phone last", async ({ server }) => {
   const [earlier, later] = [await server.signUp("player"), await server.signUp("player")];
   for (const player of [earlier, later]) {
     const reply = await player.call(accountApi.update, { body: { push_token: "phone:1" } });
-    expect(reply).not.toHaveProperty("push_token");
+    expect(reply.push_token).toBe("phone:1");
   }
   const holders = server.db.selectFrom("users").select("id").where("push_token", "=", "phone:1");
   expect(await holders.execute()).toEqual([{ id: later.id }]);

@@ -128,3 +128,12 @@ test("signing out ends that token and its socket, and no other", async ({ server
   expect((await phone.attempt(authApi.me)).status).toBe(401);
   expect((await tablet.attempt(authApi.me)).status).toBe(200);
 });
+
+test.for(["suspended_at", "deletion_requested_at"])(
+  "a session left behind by a race is refused once %s is set",
+  async (column, { server }) => {
+    const player = await server.signUp("player");
+    await server.db.updateTable("users").set(column, server.now()).execute();
+    expect((await player.attempt(authApi.me)).status).toBe(401);
+  },
+);

@@ -5,8 +5,10 @@ import {
   type Platform,
   type Quota,
   refused,
+  type RequestKey,
   spendQuota,
   transact,
+  transactOnce,
   type Tx,
   type Viewer,
 } from "../platform";
@@ -62,8 +64,13 @@ async function countTrustedReports(db: Db, targetId: string) {
 
 type Report = Pick<Target, "type" | "id"> & { reason?: string | null };
 
-export const report = (platform: Platform, viewer: Viewer, { type, id, reason }: Report) =>
-  transact(platform, async (tx) => {
+export const report = (
+  platform: Platform,
+  viewer: Viewer,
+  { type, id, reason }: Report,
+  key?: RequestKey,
+) =>
+  transactOnce(platform, key, async (tx) => {
     await spendQuota(platform, tx, REPORTING, viewer.id);
     const target = await lockTarget(tx, id);
     if (target?.type !== type) throw notFound(type);

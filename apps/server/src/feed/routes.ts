@@ -13,8 +13,8 @@ export const feedRoutes = (context: NotificationsContext) => [
   route(postsApi.remove, ({ viewer, params }) => deletePost(context, viewer, params.id)),
   route(postsApi.like, ({ viewer, params }) => setLiked(context, viewer, params.id, true)),
   route(postsApi.unlike, ({ viewer, params }) => setLiked(context, viewer, params.id, false)),
-  route(postsApi.report, ({ viewer, params, body }) =>
-    report(context, viewer, { type: "Post", id: params.id, ...body }),
+  route(postsApi.report, ({ viewer, params, body, key }) =>
+    report(context, viewer, { type: "Post", id: params.id, ...body }, key),
   ),
 
   route(commentsApi.list, ({ viewer, params, query }) =>
@@ -24,7 +24,7 @@ export const feedRoutes = (context: NotificationsContext) => [
     addComment(context, viewer, { post_id: params.id, ...body }, key),
   ),
   route(commentsApi.remove, ({ viewer, params }) => deleteComment(context, viewer, params.id)),
-  route(commentsApi.report, ({ viewer, params, body }) =>
-    report(context, viewer, { type: "Comment", id: params.id, ...body }),
+  route(commentsApi.report, ({ viewer, params, body, key }) =>
+    report(context, viewer, { type: "Comment", id: params.id, ...body }, key),
   ),
 ];

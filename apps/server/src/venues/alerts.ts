@@ -5,8 +5,9 @@ import {
   newId,
   type Platform,
   type Quota,
+  type RequestKey,
   spendQuota,
-  transact,
+  transactOnce,
   type Tx,
   type Viewer,
 } from "../platform";
@@ -21,18 +22,25 @@ const NEW_ALERTS: Quota = {
   message: "You have asked for many alerts today. Ask for more tomorrow",
 };
 
-export const addAlert = (platform: Platform, player: Viewer, alert: Omit<SlotAlert, "id">) =>
-  transact(platform, async (tx) => {
+/** Asking again for the same hour replaces the earlier alert. */
+export async function addAlert(
+  platform: Platform,
+  player: Viewer,
+  alert: Omit<SlotAlert, "id">,
+  key?: RequestKey,
+): Promise<SlotAlert> {
+  const alertId = await transactOnce(platform, key, async (tx, id) => {
     const venue = await getVenue(tx.db, player, alert.venue_id);
     checkHours(venue.open_hours, periodOf(alert.starts_at, 1), tx.now, "player");
     await spendQuota(platform, tx, NEW_ALERTS, player.id);
-    return tx.db
+    await tx.db
       .insertInto("slot_alerts")
-      .values({ ...alert, id: newId(), user_id: player.id })
-      .onConflict((same) => same.columns(["user_id", "venue_id", "starts_at"]).doUpdateSet(alert))
-      .returningAll()
-      .executeTakeFirstOrThrow();
+      .values({ ...alert, id, user_id: player.id })
+      .onConflict((same) => same.columns(["user_id", "venue_id", "starts_at"]).doUpdateSet({ id }))
+      .execute();
   });
+  return { ...alert, id: alertId };
+}
 
 export const listAlerts = ({ db }: Platform, player: Viewer, venueId: string) =>
   db

@@ -31,8 +31,8 @@ export const venueRoutes = (context: NotificationsContext) => [
   ),
   route(courtsApi.unblock, ({ viewer, params }) => removeBlock(context, viewer, params.id)),
 
-  route(alertsApi.create, ({ viewer, params, body }) =>
-    addAlert(context, viewer, { ...body, venue_id: params.id }),
+  route(alertsApi.create, ({ viewer, params, body, key }) =>
+    addAlert(context, viewer, { ...body, venue_id: params.id }, key),
   ),
   route(alertsApi.list, ({ viewer, params }) => listAlerts(context, viewer, params.id)),
   route(alertsApi.remove, ({ viewer, params }) => removeAlert(context, viewer, params.id)),

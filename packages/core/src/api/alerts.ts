@@ -13,6 +13,7 @@ export const alertsApi = {
     access: "player",
     body: z.object({ starts_at: field.hourStart }),
     data: slotAlert,
+    idempotent: true,
   }),
   list: endpoint({
     method: "GET",

@@ -137,6 +137,7 @@ export const postsApi = {
     summary: "Report a post and stop seeing it. A second report changes nothing",
     access: "user",
     body: report,
+    idempotent: true,
   }),
 };
 
@@ -169,5 +170,6 @@ export const commentsApi = {
     summary: "Report a comment and stop seeing it. A second report changes nothing",
     access: "user",
     body: report,
+    idempotent: true,
   }),
 };

@@ -54,3 +54,19 @@ test("a withdrawn alert stays silent", async ({ server }) => {
   await holder.call(bookingsApi.cancel, { params: booking });
   expect(linksSent()).toEqual([checkoutAt(19)]);
 });
+
+test("an hour has one alert however often it is asked for, and a key serves one hour", async ({
+  server,
+}) => {
+  const { venue, waiter } = await waitForBookedHours(server, [19]);
+  const ask = (hour) =>
+    waiter.attempt(alertsApi.create, {
+      params: venue,
+      body: { starts_at: at(hour, 2) },
+      key: "tap",
+    });
+  const { data: alert } = await ask(19);
+  expect((await ask(19)).data).toEqual(alert);
+  expect((await ask(20)).error.code).toBe("key_reused");
+  expect(await waiter.call(alertsApi.list, { params: venue })).toEqual([alert]);
+});

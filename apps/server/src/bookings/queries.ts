@@ -1,9 +1,8 @@
 import {
   type bookingsApi,
+  earliestRunningStart,
   type Instant,
-  MAX_BOOKING_HOURS,
   type ParsedQuery,
-  plusHours,
 } from "@futsal/core";
 import { sql } from "kysely";
 import {
@@ -53,9 +52,6 @@ export const insertBooking = (db: Db, booking: NewRow<"bookings">) =>
 
 export const updateBooking = (db: Db, id: string, change: RowChange<"bookings">) =>
   db.updateTable("bookings").set(change).where("id", "=", id).execute();
-
-/** Nothing that began before this can still be running, which lets an index on the start serve. */
-const earliestRunningStart = (now: Instant) => plusHours(now, -MAX_BOOKING_HOURS);
 
 export const pendingBookingsOf = (tx: Tx, playerId: string) =>
   tx.db

@@ -11,6 +11,7 @@ import {
   transactOnce,
   type Viewer,
 } from "../platform";
+import { findVenue } from "../venues";
 import { getConversation, reachableBy } from "./inbox";
 import * as queries from "./queries";
 
@@ -32,7 +33,7 @@ export async function getRecipient(db: Db, viewer: Viewer, id: string | undefine
 async function otherMemberId(db: Db, viewer: Viewer, { user_id, venue_id }: NewConversation) {
   if (user_id) await getPresentUser(db, user_id);
   if (!venue_id) return user_id;
-  const venue = await queries.findVenueOwner(db, venue_id);
+  const venue = await findVenue(db, venue_id);
   if (!venue) throw notFound("Venue");
   if (user_id && ![viewer.id, user_id].includes(venue.owner_id)) {
     throw refused("not_the_owner", "A conversation about a venue is with its owner");
@@ -54,8 +55,8 @@ export async function openConversation(
 ) {
   const { db } = platform;
   const pairing = await pairingFor(db, viewer, wish);
-  await transactOnce(platform, key, async (tx, newId) => {
-    const isNew = await queries.insertConversation(tx.db, newId, pairing);
+  await transactOnce(platform, key, async (tx, idIfNew) => {
+    const isNew = await queries.insertConversation(tx.db, idIfNew, pairing);
     if (isNew) await spendQuota(platform, tx, NEW_CONVERSATIONS, viewer.id);
     const { id } = await queries.getConversationOf(tx.db, pairing);
     await queries.listInInbox(tx, id, viewer.id);

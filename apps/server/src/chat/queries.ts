@@ -5,9 +5,6 @@ import { anyOf, type Db, pageByTime, type Row, type Tx } from "../platform";
 /** `member_ids` is sorted, so that a pair has one spelling. */
 export type Pairing = Pick<Row<"conversations">, "member_ids" | "venue_id">;
 
-export const findVenueOwner = (db: Db, venueId: string) =>
-  db.selectFrom("venues").select("owner_id").where("id", "=", venueId).executeTakeFirst();
-
 export const getConversationOf = (db: Db, { member_ids, venue_id }: Pairing) =>
   db
     .selectFrom("conversations")

@@ -1,12 +1,11 @@
 import {
+  earliestRunningStart,
   type Instant,
   instantAt,
-  MAX_BOOKING_HOURS,
   MAX_DASHBOARD_TASKS,
   type NepalDate,
   type Payment,
   type Period,
-  plusHours,
 } from "@futsal/core";
 import { sql } from "kysely";
 import { anyOf, type Db } from "../platform";
@@ -27,8 +26,7 @@ export type BookingRow = Awaited<ReturnType<typeof bookingsDuring>>[number];
 
 export const bookingsDuring = (db: Db, venueId: string, period: Period) =>
   bookingsAt(db, venueId)
-    // Nothing earlier can reach into the period, and this bound keeps the scan out of the past.
-    .where("starts_at", ">", plusHours(period.starts_at, -MAX_BOOKING_HOURS))
+    .where("starts_at", ">", earliestRunningStart(period.starts_at))
     .where("starts_at", "<", period.ends_at)
     .where("ends_at", ">", period.starts_at)
     .where("status", "<>", "cancelled")

@@ -1,4 +1,4 @@
-import { MAX_BOOKING_HOURS, type PageQuery, plusHours } from "@futsal/core";
+import { earliestRunningStart, type PageQuery } from "@futsal/core";
 import { anyOf, type Db, type NewRow, pageByTime, type RowChange, type Tx } from "../platform";
 
 const venueById = (db: Db, id: string) => db.selectFrom("venues").selectAll().where("id", "=", id);
@@ -43,7 +43,7 @@ export async function countFutureBookings(tx: Tx, at: { venue_id: string; court_
     .selectFrom("bookings")
     .select(({ fn }) => fn.countAll<number>().as("count"))
     .where(({ and }) => and(at))
-    .where("starts_at", ">", plusHours(tx.now, -MAX_BOOKING_HOURS))
+    .where("starts_at", ">", earliestRunningStart(tx.now))
     .where("ends_at", ">", tx.now)
     .where("status", "in", ["pending", "confirmed"])
     .executeTakeFirstOrThrow();

@@ -67,6 +67,9 @@ export const lengthInHours = (period: Period) => hoursBetween(period.starts_at, 
 export const hourStartsIn = (period: Period): Instant[] =>
   range(0, lengthInHours(period)).map((hour) => plusHours(period.starts_at, hour));
 
+/** No booking that began by then is still running at `time`, which lets an index on the start serve. */
+export const earliestRunningStart = (time: Instant) => plusHours(time, -MAX_BOOKING_HOURS);
+
 export const lastBookableDate = (now: Instant) => plusDays(nepalDateOf(now), BOOKING_HORIZON_DAYS);
 
 export type HoursProblem = "already_started" | "venue_closed" | "too_far_ahead";

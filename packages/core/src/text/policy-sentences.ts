@@ -7,7 +7,7 @@ export type RefundRule = { share: "all" | "part" | "least"; sentence: string };
 
 type Terms = Pick<VenueTerms, "deposit_pct" | "refund_policy">;
 
-function shareOf(returnedPct: number): RefundRule["share"] {
+function shareReturned(returnedPct: number): RefundRule["share"] {
   if (returnedPct === 100) return "all";
   return returnedPct > 0 ? "part" : "least";
 }
@@ -38,7 +38,7 @@ export function refundPolicyRules({ deposit_pct, refund_policy: policy }: Terms)
     .filter(({ hours }, index, steps) => hours !== steps[index - 1]?.hours)
     .filter(({ pct }, index, steps) => pct !== steps[index + 1]?.pct)
     .map(({ hours, pct }, index) => ({
-      share: shareOf(pct),
+      share: shareReturned(pct),
       sentence: `Cancel ${noticeOf(hours, index === 0)} and ${outcomeOf(pct, deposit_pct)}.`,
     }));
 }

@@ -30,6 +30,7 @@ export async function startCluster() {
       PORT: String(port),
       DATABASE_URL: postgres.url,
       SMS_URL: inbox.url,
+      CODES_PER_DAY: "1000000",
       PAYMENT_GATEWAY: inRepo("soak/remote-gateway.js"),
       SOAK_GATEWAY_URL: gateway.url,
     };

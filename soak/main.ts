@@ -25,6 +25,9 @@ setTimeout(() => {
   throw new Error(`The soak did not finish in ${minutes} minutes`);
 }, minutes * 60_000);
 
+// Exiting, unlike dying of the signal, ends the servers and PostgreSQL too.
+process.on("SIGTERM", () => process.exit(1));
+
 await buildServer();
 const cluster = await startCluster();
 const market = await openMarket(cluster, writes);

@@ -7,7 +7,8 @@ import { pick } from "./random";
 
 // Few enough courts that many attempts to book meet a taken hour.
 const WRITES_PER_COURT = 600;
-const PLAYERS = 200;
+// Enough players that none uses up a daily quota.
+const WRITES_PER_PLAYER = 60;
 
 export type Market = Awaited<ReturnType<typeof openMarket>>;
 
@@ -22,7 +23,7 @@ export async function openMarket({ origins, codes }: Cluster, writes: number) {
     courts.push({ ...court, owner: createPhone(origins, owner, traffic) });
   }
   const players = [];
-  while (players.length < PLAYERS) {
+  while (players.length < 50 + writes / WRITES_PER_PLAYER) {
     const player = await signUp("player");
     const chat = await player.call(chatApi.open, { body: { venue_id: pick(courts).venue_id } });
     players.push({ ...createPhone(origins, player, traffic), conversation_id: chat.id });

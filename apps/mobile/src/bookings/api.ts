@@ -20,6 +20,9 @@ export const bookingListQueries = {
   past: { ...pagesFor(bookingsApi.list, { query: { when: "past" } }), ...keptOffline },
 };
 
+// Kept, so that its row does not arrive late and push Home's times from under a thumb.
+export const usualSlotQuery = { ...queryFor(bookingsApi.usual), ...keptOffline };
+
 export const listedBooking = (id: string) =>
   Object.values(bookingListQueries)
     .flatMap(({ queryKey }) => itemsOf(queryClient.getQueryData(queryKey)))

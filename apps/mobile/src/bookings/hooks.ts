@@ -1,16 +1,16 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { useFrame, useOnReconnect, useRefetchOnFocus } from "@/api";
+import { queryClient, useFrame, useOnReconnect, useRefetchOnFocus } from "@/api";
 import { useServerInfo, useUser } from "@/auth";
-import { serverNow } from "@/lib/clock";
-import { bookingListQueries, bookingQuery, refreshBookings } from "./api";
+import { serverNow, useServerNow } from "@/lib/clock";
+import { bookingListQueries, bookingQuery, refreshBookings, usualSlotQuery } from "./api";
 import { chargeUnderWay } from "./charges";
 import { resumePurchases } from "./purchases";
 import { useReminders } from "./reminders";
 
 const POLL_MS = 5000;
 
-export const useIsPlayer = () => useUser()?.role === "player";
+const useIsPlayer = () => useUser()?.role === "player";
 
 export function useBooking(id: string) {
   const booking = useQuery({
@@ -26,6 +26,15 @@ export function useBooking(id: string) {
 
 export const useUpcomingBookings = () =>
   useInfiniteQuery({ ...bookingListQueries.upcoming, enabled: useIsPlayer() });
+
+const refreshUsualSlot = () => queryClient.invalidateQueries(usualSlotQuery);
+
+export function useUsualSlot() {
+  const now = useServerNow();
+  const usual = useQuery({ ...usualSlotQuery, enabled: useIsPlayer() }).data;
+  useRefetchOnFocus(refreshUsualSlot);
+  return usual && usual.slot.starts_at > now ? usual : undefined;
+}
 
 /** Mounted once, for the whole app. */
 export function useLiveBookings() {

@@ -1,12 +1,11 @@
-import { type Booking, bookingsApi, isStanding, links, nprLabel } from "@futsal/core";
-import { useQuery } from "@tanstack/react-query";
+import { type Booking, isStanding, links, nprLabel } from "@futsal/core";
 import { router } from "expo-router";
 import { Pressable, View } from "react-native";
-import { itemsOf, queryFor, refresh, useRefetchOnFocus } from "@/api";
+import { itemsOf } from "@/api";
 import { Ground, Icon, Pinstripes, Text } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { type Offer, openCheckout } from "@/venues";
-import { useIsPlayer, useUpcomingBookings } from "../../hooks";
+import { useUpcomingBookings, useUsualSlot } from "../../hooks";
 import { whenLabel } from "../../labels";
 import { periodWanted } from "../../orders";
 import { BookingStatusBadge } from "../status-badge";
@@ -63,16 +62,13 @@ function BookAgainRow({ venue, slot }: Offer) {
   );
 }
 
-const refreshUsual = () => refresh(bookingsApi.usual);
-
 type NextGameProps = { className?: string };
 
 /** Home's shortcuts for a regular: the next ticket, and the next free turn of the usual slot. */
 export function NextGame({ className = "" }: NextGameProps) {
   const game = itemsOf(useUpcomingBookings().data).find(isStanding);
-  const usual = useQuery({ ...queryFor(bookingsApi.usual), enabled: useIsPlayer() }).data;
+  const usual = useUsualSlot();
   const hasNotices = useHasPurchaseNotices();
-  useRefetchOnFocus(refreshUsual);
   if (!game && !usual && !hasNotices) return null;
   return (
     <View className={`gap-3 ${className}`}>

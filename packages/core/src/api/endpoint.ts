@@ -1,4 +1,5 @@
 import { z } from "zod";
+import * as field from "./fields";
 
 export const API_PREFIX = "/api/v1";
 
@@ -25,7 +26,7 @@ export type Endpoint = {
 export const endpoint = <const E extends Endpoint>(declared: E) => declared;
 
 export const pageQuery = z.object({
-  limit: z.coerce.number<number>().int().min(1).max(50).default(20),
+  limit: field.wholeNumber(1, 50).default(20).describe("20 if left out, and at most 50"),
   cursor: z.string().max(1000).optional(),
 });
 export type PageQuery = z.output<typeof pageQuery>;

@@ -64,10 +64,19 @@ export const date = z
 
 const INSTANT_HINT = "Enter a time with its offset, such as 2027-02-06T18:00:00+05:45";
 
+/** ISO 8601 also writes +05:45 as +0545, and +03:00 as +03. */
+const withFullOffset = (time: string) =>
+  time.replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = "00") => `${hours}:${minutes}`);
+
 export const instant = z
-  .union(
-    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
-    INSTANT_HINT,
+  .string(INSTANT_HINT)
+  .overwrite(withFullOffset)
+  .meta({ format: "date-time" })
+  .pipe(
+    z.union(
+      [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+      INSTANT_HINT,
+    ),
   )
   .pipe(z.string().regex(...THIS_CENTURY))
   .transform(toInstant);

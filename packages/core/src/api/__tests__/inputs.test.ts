@@ -129,3 +129,13 @@ test("no value in any field of any request makes its rules throw", () => {
     );
   }
 });
+
+test.for(["18:00:00+05:45", "18:00:00+0545", "15:15+03", "04:15:00.000-0800", "12:15Z"])(
+  "an instant may end in %s",
+  (time) => expect(field.hourStart.parse(`2027-02-06T${time}`)).toBe("2027-02-06T12:15:00.000Z"),
+);
+
+test("a page's limit is read like any other number", () => {
+  const limitOf = (query) => core.pageQuery.safeParse(query).data?.limit;
+  expect([{}, { limit: "५" }, { limit: "51" }].map(limitOf)).toEqual([20, 5, undefined]);
+});

@@ -17,7 +17,7 @@ import {
 } from "@futsal/core";
 import { lockUser } from "../auth";
 import { startCharge } from "../payments";
-import { type NewRow, refused, type Tx, type Viewer } from "../platform";
+import { type NewRow, type Quota, refused, spendQuota, type Tx, type Viewer } from "../platform";
 import { checkOnSale, claimHours, lockCourt, type LockedCourt, lockOwnCourt } from "../venues";
 import type { BookingsContext } from "./context";
 import { tellAbout } from "./notices";
@@ -25,6 +25,14 @@ import { recordCash } from "./paying";
 import { insertBooking, pendingBookingsOf } from "./queries";
 import { checkAsShown } from "./terms";
 import { announceBooking, lockBooking } from "./transitions";
+
+// Each costs the player nothing and calls on an owner, even if it is cancelled at once.
+const COUNTER_BOOKINGS: Quota = {
+  name: "counter-bookings",
+  most: 60,
+  minutes: 24 * 60,
+  message: "You have made many counter bookings today. Pay in the app, or book tomorrow",
+};
 
 // No two of these look alike on a cracked screen.
 const CODE_ALPHABET = "ACDEFHJKMNPRTUWXY34679";
@@ -115,6 +123,7 @@ export async function placeBooking(
   });
 
   if (pay === "counter") {
+    await spendQuota(context, tx, COUNTER_BOOKINGS, player.id);
     await tellAbout(context, tx, await lockBooking(context, tx, id), "new_pending_booking", [
       "owner",
     ]);

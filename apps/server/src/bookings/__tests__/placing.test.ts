@@ -1,6 +1,6 @@
 import { bookingsApi, courtsApi, venuesApi } from "@futsal/core";
-import { describe, expect } from "vitest";
-import { at, bookingBody, VENUE } from "../../testing";
+import { describe, expect, onTestFinished } from "vitest";
+import { at, book, bookingBody, openVenue, startTestServer, VENUE } from "../../testing";
 import { moneyOf, test } from "./court-test";
 
 test("paying the deposit confirms the booking in one request", async ({ server, scene }) => {
@@ -119,4 +119,18 @@ describe("at once, a player holds", () => {
   test("five hours that venues have yet to confirm", async ({ scene }) => {
     expect((await burst(scene, "counter")).filter(({ data }) => data)).toHaveLength(5);
   });
+});
+
+test("booking and cancelling over and over reaches an owner 60 times a day at most", async () => {
+  const server = await startTestServer({ rateLimits: true });
+  onTestFinished(server.close);
+  const { court } = await openVenue(server);
+  const player = await server.signUp("player");
+  for (let round = 0; round < 60; round++) {
+    await player.call(bookingsApi.cancel, {
+      params: await book(player, court, { pay: "counter" }),
+    });
+  }
+  await expect(book(player, court, { pay: "counter" })).rejects.toThrow("429");
+  expect((await book(player, court)).status).toBe("confirmed");
 });

@@ -1,7 +1,7 @@
-import { matchesApi, postsApi } from "@futsal/core";
+import { postsApi } from "@futsal/core";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
-import { book, expect, expectAccessible, openVenue, test } from "./support";
+import { expect, expectAccessible, openMatch, openVenue, test } from "./support";
 import { cardWith, post, press } from "./support/feed";
 
 const postBox = (page: Page) => page.getByRole("textbox", { name: "Your post" });
@@ -96,11 +96,7 @@ test("an owner posts a free hour of their venue", async ({ server, openAs }) => 
 });
 
 test("a host posts their match, and a reader joins from the post", async ({ server, openAs }) => {
-  const host = await server.signUp("player");
-  const { id: booking_id } = await book(host, (await openVenue(server)).court);
-  const match = await host.call(matchesApi.create, {
-    body: { booking_id, slots_total: 10, skill: "casual" },
-  });
+  const { host, match } = await openMatch(server);
   const hostsPage = await openAs(host, `/posts/new?match_id=${match.id}`);
   await postBox(hostsPage).fill("Come and play");
   await press(hostsPage, "Post");

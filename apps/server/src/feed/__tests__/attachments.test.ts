@@ -1,8 +1,8 @@
 import { bookingsApi, courtsApi, matchesApi, postsApi, venuesApi } from "@futsal/core";
 import { expect } from "vitest";
-import { at, book, openVenue } from "../../testing";
+import { at, book, openMatch, openVenue } from "../../testing";
 import { test } from "../../testing/vitest";
-import { on, players, write } from "./fixtures";
+import { on, write } from "./fixtures";
 
 const hourOn = (court, starts_at = at(19, 2)) => ({ slot: { court_id: court.id, starts_at } });
 
@@ -70,12 +70,8 @@ test("an owner's post names their venue for as long as it is listed", async ({ s
 });
 
 test("an attached match shows the spots left now, and the reader's own", async ({ server }) => {
-  const { court } = await openVenue(server);
-  const [host, joiner] = await players(server, 2);
-  const { id: booking_id } = await book(host, court);
-  const match = await host.call(matchesApi.create, {
-    body: { booking_id, slots_total: 10, skill: "casual" },
-  });
+  const { court, host, match } = await openMatch(server);
+  const joiner = await server.signUp("player");
   const post = await write(host, "Come and play", { match_id: match.id });
   expect(post).toMatchObject({ area: "New Baneshwor", match: { spots_left: 9, my_spot: "host" } });
 

@@ -35,7 +35,7 @@ describe("uploading", () => {
       WebP: () => red().webp(),
       AVIF: () => red().avif({ effort: 0 }),
     }),
-  )("a %s keeps its shape and colour", async ([, draw], { server }) => {
+  )("%s keeps its shape and colour", async ([, draw], { server }) => {
     const { data } = await upload(await server.signUp("player"), draw().toBuffer());
     expect(data).toMatchObject({ width: 300, height: 200 });
 

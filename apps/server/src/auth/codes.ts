@@ -8,16 +8,8 @@ import {
   plusMinutes,
   SIGN_IN_CODE_DIGITS,
 } from "@futsal/core";
-import {
-  digestOf,
-  type Quota,
-  Refusal,
-  refused,
-  spendQuota,
-  tooFast,
-  transact,
-  type Tx,
-} from "../platform";
+import { digestOf, Refusal, refused, tooFast, transact, type Tx } from "../platform";
+import { type CodeRequest, countCode } from "./code-quotas";
 import type { AuthContext } from "./context";
 import { changeCode, deleteCodesSentBefore, lockCode } from "./queries";
 
@@ -25,21 +17,6 @@ export const CODE_LIFE_MINUTES = 5;
 const RESEND_WAIT_SECONDS = 30;
 const MAX_FAILURES = 5;
 const LOCK_MINUTES = 15;
-const DAY_MINUTES = 24 * 60;
-
-const CODES_PER_CONTACT: Quota = {
-  name: "codes-to",
-  most: 10,
-  minutes: DAY_MINUTES,
-  message: "Too many codes were asked for today. Try again tomorrow",
-};
-
-const codesPerServer = (most: number): Quota => ({
-  name: "codes-by",
-  most,
-  minutes: DAY_MINUTES,
-  message: "We cannot send more codes today. Try again later",
-});
 
 const codeHashOf = (contact: string, code: string) => digestOf(`${contact} ${code}`);
 
@@ -50,7 +27,8 @@ function lockedOut(until: Instant, now: Instant) {
   return tooFast(`Too many wrong codes. Try again in ${wait}`, "sign_in_locked");
 }
 
-async function storeCode(auth: AuthContext, tx: Tx, contact: string, code: string) {
+async function storeCode(auth: AuthContext, tx: Tx, request: CodeRequest, code: string) {
+  const { contact } = request;
   const contactHash = digestOf(contact);
   const { code_hash, sent_at, locked_until } = await lockCode(tx, contactHash);
   if (locked_until && locked_until > tx.now) throw lockedOut(locked_until, tx.now);
@@ -59,13 +37,13 @@ async function storeCode(auth: AuthContext, tx: Tx, contact: string, code: strin
     if (code_hash && tx.now < plusMinutes(sent_at, RESEND_WAIT_SECONDS / 60)) {
       throw tooFast("A code was just sent. Wait a moment before asking again", "code_just_sent");
     }
-    await spendQuota(auth, tx, CODES_PER_CONTACT, contactHash);
-    await spendQuota(auth, tx, codesPerServer(auth.codesPerDay), channelOf(contact));
+    await countCode(auth, tx, request);
   }
   await changeCode(tx.db, contactHash, { code_hash: codeHashOf(contact, code), sent_at: tx.now });
 }
 
-export async function sendCode(auth: AuthContext, contact: string) {
+export async function sendCode(auth: AuthContext, request: CodeRequest) {
+  const { contact } = request;
   const channel = channelOf(contact);
   if (!auth.codeSender.channels.includes(channel)) {
     const message = `Sign in with ${channel === "sms" ? "an e-mail address" : "a mobile number"} here`;
@@ -73,7 +51,7 @@ export async function sendCode(auth: AuthContext, contact: string) {
   }
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, "0");
-  await transact(auth, (tx) => storeCode(auth, tx, contact, code));
+  await transact(auth, (tx) => storeCode(auth, tx, request, code));
   try {
     await auth.codeSender.send(contact, code);
   } catch (error) {

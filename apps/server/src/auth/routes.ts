@@ -6,7 +6,9 @@ import { blockUser, getPresentUser, listBlockedUsers, unblockUser } from "./peop
 import { signIn, signOut } from "./sessions";
 
 export const authRoutes = (auth: AuthContext) => [
-  route(authApi.requestCode, ({ body }) => sendCode(auth, body.contact)),
+  route(authApi.requestCode, ({ body, request }) =>
+    sendCode(auth, { ...body, address: request.ip }),
+  ),
   route(authApi.verify, ({ body }) => signIn(auth, body)),
   route(authApi.signOut, ({ viewer }) => signOut(auth, viewer)),
   route(authApi.me, ({ viewer }) => getPresentUser(auth.db, viewer.id)),

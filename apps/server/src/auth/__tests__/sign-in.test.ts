@@ -137,3 +137,25 @@ test.for(["suspended_at", "deletion_requested_at"])(
     expect((await player.attempt(authApi.me)).status).toBe(401);
   },
 );
+
+test("one address gets a fifth of a live server's codes, and leaves the rest to others", async () => {
+  const server = await startTestServer({
+    mode: "live",
+    rateLimits: true,
+    codesPerDay: 110,
+    trustProxy: ["127.0.0.1"],
+  });
+  onTestFinished(server.close);
+  let contacts = 0;
+  async function askFrom(address) {
+    const reply = await fetch(`${server.url}/api/v1/auth/code`, {
+      method: "POST",
+      headers: { "content-type": "application/json", "x-forwarded-for": address },
+      body: JSON.stringify({ contact: String(9841000000 + contacts++) }),
+    });
+    return reply.status;
+  }
+
+  for (let count = 0; count < 22; count++) expect(await askFrom("192.0.2.1")).toBe(200);
+  expect([await askFrom("192.0.2.1"), await askFrom("192.0.2.2")]).toEqual([429, 200]);
+});

@@ -14,6 +14,7 @@ import {
 import { sql } from "kysely";
 import { matchesSeenBy } from "../matches";
 import { type Db, notFound, refused, type Tx } from "../platform";
+import { isClaimed } from "../venues";
 
 // Most posts have nothing attached, and `case` spares them the subqueries.
 
@@ -40,10 +41,7 @@ export const slotColumn = sql<SlotFacts | null>`case when posts.court_id is not 
   select to_json(facts) from (
     select posts.court_id, posts.starts_at, courts.name as court_name, courts.active, open_hours,
       price_npr, peak_price_npr, peak_start, peak_end,
-      exists (
-        select from slot_claims where court_id = posts.court_id
-          and hour = (select hours_touched(posts.starts_at, posts.starts_at + '1 hour'))
-      ) as claimed
+      ${isClaimed(sql.ref("posts.court_id"), sql.ref("posts.starts_at"))} as claimed
     from courts, venues
     where courts.id = posts.court_id and venues.id = posts.venue_id and venues.active
   ) facts) end`.as("slot");

@@ -1,5 +1,4 @@
 import { gameTimeLabel, links, type Period, periodOf, type SlotAlert } from "@futsal/core";
-import { sql } from "kysely";
 import { type NotificationsContext, notify } from "../notifications";
 import {
   newId,
@@ -11,7 +10,7 @@ import {
   type Tx,
   type Viewer,
 } from "../platform";
-import { announceSlotsChanged } from "./claims";
+import { announceSlotsChanged, isClaimed } from "./claims";
 import { checkHours } from "./on-sale";
 import { getVenue } from "./venues";
 
@@ -70,11 +69,7 @@ const takeAlertsFor = (tx: Tx, freed: Freed) =>
     .where("starts_at", ">", tx.now)
     .where("starts_at", ">=", freed.starts_at)
     .where("starts_at", "<", freed.ends_at)
-    .where(
-      sql<boolean>`not exists (
-        select from slot_claims where court_id = ${freed.court_id}
-          and hour = (select hours_touched(starts_at, starts_at + interval '1 hour')))`,
-    )
+    .where(({ not, ref, val }) => not(isClaimed(val(freed.court_id), ref("starts_at"))))
     .returning(["user_id", "starts_at", "venues.name"])
     .execute();
 

@@ -1,4 +1,5 @@
 import { hoursBetween, type Instant, instantAt, plusHours } from "@futsal/core";
+import { type Expression, sql } from "kysely";
 import { notFound, Refusal, type Tx, type Viewer } from "../platform";
 
 const FIRST_HOUR = instantAt("1970-01-01", 0);
@@ -7,6 +8,12 @@ const FIRST_HOUR = instantAt("1970-01-01", 0);
 export const claimHourOf = (instant: Instant) => Math.floor(hoursBetween(FIRST_HOUR, instant));
 
 export const instantOfClaimHour = (hour: number) => plusHours(FIRST_HOUR, hour);
+
+/** Whether a booking or a block holds the hour of a court that begins at `startsAt`. */
+export const isClaimed = (courtId: Expression<string>, startsAt: Expression<Instant>) =>
+  sql<boolean>`exists (
+    select from slot_claims where court_id = ${courtId}
+      and hour = (select hours_touched(${startsAt}, ${startsAt} + interval '1 hour')))`;
 
 /**
  * Whoever claims hours first queues on the court's row; racing claims would otherwise deadlock.

@@ -9,6 +9,7 @@ export {
   claimHourOf,
   claimHours,
   instantOfClaimHour,
+  isClaimed,
   lockCourt,
   lockCourtsBeside,
   type LockedCourt,

@@ -10,7 +10,7 @@ import {
 import { sql } from "kysely";
 import { anyOf, type Db } from "../platform";
 
-const bookingsAt = (db: Db, venueId: string) =>
+const namedBookings = (db: Db) =>
   db
     .selectFrom("bookings")
     .select(["id", "court_id", "starts_at", "ends_at", "status"])
@@ -19,13 +19,13 @@ const bookingsAt = (db: Db, venueId: string) =>
       sql<string>`(select name from courts where id = court_id)`.as("court_name"),
       sql<string | null>`coalesce(walk_in_name,
         (select display_name from users where id = player_id))`.as("name"),
-    ])
-    .where("venue_id", "=", venueId);
+    ]);
 
 export type BookingRow = Awaited<ReturnType<typeof bookingsDuring>>[number];
 
 export const bookingsDuring = (db: Db, venueId: string, period: Period) =>
-  bookingsAt(db, venueId)
+  namedBookings(db)
+    .where("venue_id", "=", venueId)
     .where("starts_at", ">", earliestRunningStart(period.starts_at))
     .where("starts_at", "<", period.ends_at)
     .where("ends_at", ">", period.starts_at)
@@ -46,7 +46,8 @@ const AWAITS_OWNER = sql<boolean>`status = 'pending' and expires_at is null`;
 const IS_CASH_OWED = sql<boolean>`method = 'cash' and status = 'initiated'`;
 
 export const bookingsToConfirm = (db: Db, venueId: string, now: Instant) =>
-  bookingsAt(db, venueId)
+  namedBookings(db)
+    .where("venue_id", "=", venueId)
     .where(AWAITS_OWNER)
     .where("ends_at", ">", now)
     .orderBy("starts_at")
@@ -65,7 +66,8 @@ export function bookingsOwedCash(db: Db, venueId: string) {
     .where("venue_id", "=", venueId)
     .where(IS_CASH_OWED)
     .groupBy("booking_id");
-  return bookingsAt(db, venueId)
+  // With no condition of its own on the venue, no plan can read all of the venue's bookings.
+  return namedBookings(db)
     .innerJoin(owed.as("owed"), "owed.booking_id", "bookings.id")
     .select("owed_npr")
     .orderBy("owed_since")

@@ -3,13 +3,14 @@ import {
   type CourtBlock,
   type CourtSchedule,
   type Dashboard,
+  hoursBetween,
   hourStartsIn,
   type Instant,
+  instantAt,
   isPayable,
-  listingDateOf,
   type NepalDate,
   nepalDateOf,
-  nepalHourOf,
+  openHoursOn,
   type Period,
   priceOfHour,
   scheduleSpan,
@@ -36,24 +37,25 @@ const holderOf = <Holder extends Period & { court_id: string }>(
 /** A booking stays in view even if its hour has since been closed or its court deactivated. */
 function layOut(
   venue: Venue,
-  day: Period,
+  date: NepalDate,
   bookings: queries.BookingRow[],
   blocks: CourtBlock[],
 ): CourtSchedule[] {
   const scheduled = bookings.map(withDue);
-  const hours = hourStartsIn(day).map((starts_at) => ({
+  const openHours = openHoursOn(venue.open_hours, date);
+  const midnight = instantAt(date, 0);
+  const hours = hourStartsIn(scheduleSpan(venue.open_hours, date)).map((starts_at) => ({
     starts_at,
-    ofDay: nepalHourOf(starts_at),
-    open: listingDateOf(venue.open_hours, starts_at) !== undefined,
+    hour: hoursBetween(midnight, starts_at),
   }));
 
   const schedules = venue.courts.map((court) => ({
     ...court,
-    slots: hours.flatMap(({ starts_at, ofDay, open }) => {
+    slots: hours.flatMap(({ starts_at, hour }) => {
       const booking = holderOf(scheduled, court.id, starts_at);
-      if (!booking && !(open && court.active)) return [];
+      if (!booking && !(court.active && openHours.includes(hour))) return [];
       const block = holderOf(blocks, court.id, starts_at);
-      return { starts_at, price_npr: priceOfHour(court, ofDay), booking, block };
+      return { starts_at, price_npr: priceOfHour(court, hour), booking, block };
     }),
   }));
   return schedules.filter(({ slots }) => slots.length > 0);
@@ -82,7 +84,7 @@ export async function readDashboard(
 
   return {
     date,
-    courts: layOut(venue, day, bookings, blocks),
+    courts: layOut(venue, date, bookings, blocks),
     takings: { date: takingsDate, ...takings },
     pending: pending.map(withDue),
     cash_owed: owedCash.map(withDue),

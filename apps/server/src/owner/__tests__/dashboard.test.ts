@@ -155,6 +155,7 @@ describe("what waits for the owner", () => {
       cash_owed: [{ id: booking.id, name: "Bikash", owed_npr: 1400 }],
       takings: { cash_npr: 1400 },
     });
+    expect((await (await openCounter(server)).dashboard()).cash_owed).toEqual([]);
 
     await owner.call(bookingsApi.markCashReturned, { params: booking });
     expect(await dashboard()).toMatchObject({ cash_owed: [], takings: { cash_npr: 0 } });

@@ -1,4 +1,4 @@
-import { type User, user } from "@futsal/core";
+import { field, type User, user } from "@futsal/core";
 import type { BrowserContextOptions, LaunchOptions } from "@playwright/test";
 import { findChromium } from "../../scripts/programs";
 
@@ -13,9 +13,12 @@ export const phone = {
 
 export type Visitor = "guest" | (User & { token: string });
 
+// The benchmark's ids have no UUID version.
+const account = user.extend({ id: field.id });
+
 /** What the app has stored once someone is past the Welcome screen. */
 export function storageOf(visitor: Visitor, origin: string) {
-  const state = { hasEntered: true, user: visitor === "guest" ? null : user.parse(visitor) };
+  const state = { hasEntered: true, user: visitor === "guest" ? null : account.parse(visitor) };
   const localStorage = [
     { name: "futsal.private.session", value: JSON.stringify({ state, version: 0 }) },
     ...(visitor === "guest" ? [] : [{ name: "futsal.token", value: visitor.token }]),

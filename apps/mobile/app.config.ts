@@ -30,9 +30,10 @@ const config: ExpoConfig = {
       backgroundColor: NIGHT,
     },
     // Expo's template asks for these. Pictures come through the system's picker, which needs none.
+    // WRITE_EXTERNAL_STORAGE stays, since the camera does not open without it before Android 10.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
+
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },

@@ -17,6 +17,9 @@ export const useNotificationPermission = () => useQuery(permissionQuery).data;
 
 /** The phone shows its question only while the user has not settled it. */
 export async function askToNotify() {
+  // On Android even a settled request pauses the app, which hangs up the socket.
+  const permission = await notifier?.getPermissionsAsync();
+  if (!permission?.canAskAgain || permission.status === "granted") return;
   await openChannel();
   await notifier?.requestPermissionsAsync();
   await queryClient.invalidateQueries(permissionQuery);

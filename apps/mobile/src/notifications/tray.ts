@@ -9,13 +9,13 @@ const channelId = "default";
 type Notice = Pick<NotificationPayload, "title" | "body" | "link"> & { id: string };
 
 notifier?.setNotificationHandler({
-  handleNotification: async ({ request }) => ({
+  async handleNotification({ request }) {
     // What comes from the server is shown as a toast already.
-    shouldShowBanner: request.content.data?.isReminder === true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+    const shouldShowBanner = request.content.data?.isReminder === true;
+    // On Android whatever makes a sound drops down as a banner too.
+    const shouldPlaySound = shouldShowBanner || Platform.OS === "ios";
+    return { shouldShowBanner, shouldPlaySound, shouldShowList: true, shouldSetBadge: false };
+  },
 });
 
 /** Android shows nothing, not even the request for permission, until a channel exists. */

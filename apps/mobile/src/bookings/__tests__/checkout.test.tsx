@@ -48,6 +48,10 @@ test("opens from what was tapped, trusting it over an older grid in the cache", 
 });
 
 test("sends the terms that it showed, opens the ticket and asks to notify", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({
+    status: "undetermined",
+    canAskAgain: true,
+  });
   server.answer(bookingsApi.create, aBooking());
   await payDeposit();
 

@@ -6,13 +6,16 @@ import { Platform } from "react-native";
 import { signOut } from "@/auth";
 import { serverNow } from "@/lib/clock";
 import { InApp, memorySocket, page, server, setOnline, signInAs } from "@/testing";
-import { scheduleReminder, useNotifications } from "..";
+import { askToNotify, scheduleReminder, useNotifications } from "..";
 
 const notification = (id, kind = "booking_confirmed", link = "/bookings/1") => ({
   id,
   kind,
   payload: { title: `Title ${id}`, body: "Body", link },
 });
+
+// Read before the first test clears the mock's calls.
+const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
 const requests = () => Notifications.scheduleNotificationAsync.mock.calls.flat();
@@ -87,4 +90,27 @@ test("reminders count down, skip times that have passed, and end on sign-out", a
   expect(requests()).toMatchObject([{ identifier: "soon", trigger: { seconds: 7200 } }]);
   await act(signOut);
   expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+});
+
+test("in the open app only a reminder drops down, since the rest are toasts", async () => {
+  const behaviourOf = (data) => handleNotification({ request: { content: { data } } });
+  expect(await behaviourOf({ isReminder: true })).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
+  expect(await behaviourOf({ isReminder: false })).toMatchObject({
+    shouldShowBanner: false,
+    shouldPlaySound: Platform.OS === "ios",
+    shouldShowList: true,
+  });
+});
+
+test.each([
+  [{ status: "undetermined", canAskAgain: true }, 1],
+  [{ status: "granted", canAskAgain: true }, 0],
+  [{ status: "denied", canAskAgain: false }, 0],
+])("with the permission %j, the phone is asked %i times", async (permission, times) => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce(permission);
+  await askToNotify();
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(times);
 });

@@ -1,8 +1,13 @@
 import type { User } from "@futsal/core";
 import { router } from "expo-router";
 import { useEffect } from "react";
+import { Platform } from "react-native";
 import { create } from "zustand";
 import { currentUser } from "./session";
+
+// The action may navigate or open a sheet, so it waits for the sign-in screen to go. iOS drops a
+// sheet that is presented while that screen is still sliding away.
+const CLOSING_MS = Platform.OS === "ios" ? 600 : 0;
 
 type Action = (user: User) => unknown;
 
@@ -20,8 +25,7 @@ function resume() {
   const { action } = useInterrupted.getState();
   const user = currentUser();
   useInterrupted.setState({}, true);
-  // The action may navigate, so it waits for the navigator to settle on the screen underneath.
-  if (user && action) setTimeout(() => action(user));
+  if (user && action) setTimeout(() => action(user), CLOSING_MS);
 }
 
 /** Tells the sign-in screen why it was opened. Leaving it resumes the action, or drops it. */

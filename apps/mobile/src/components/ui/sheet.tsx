@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback, useState } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +8,7 @@ import { Ground } from "./ground";
 import { IconButton } from "./icon-button";
 import { Motion } from "./motion";
 import { Text } from "./text";
+import { ToastOverSheet } from "./toasts";
 
 type SheetPanelProps = {
   title: string;
@@ -61,14 +63,25 @@ function SheetPanel({ title, subtitle, onClose, holdsInput, footer, children }: 
           </View>
         </Motion>
       </KeyboardAvoidingView>
+      <ToastOverSheet />
     </Ground>
   );
 }
 
-type SheetProps = SheetPanelProps & { open: boolean };
+/** A modal would stay on top of a screen that opens over its own, as from a notification. */
+function useIsCovered() {
+  const [isCovered, setCovered] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      setCovered(false);
+      return () => setCovered(true);
+    }, []),
+  );
+  return isCovered;
+}
 
-export function Sheet({ open, ...panel }: SheetProps) {
-  if (!open) return null;
+function SheetModal(panel: SheetPanelProps) {
+  if (useIsCovered()) return null;
   return (
     <Modal
       transparent
@@ -80,6 +93,12 @@ export function Sheet({ open, ...panel }: SheetProps) {
       <SheetPanel {...panel} />
     </Modal>
   );
+}
+
+type SheetProps = SheetPanelProps & { open: boolean };
+
+export function Sheet({ open, ...panel }: SheetProps) {
+  return open && <SheetModal {...panel} />;
 }
 
 export const sheetRouteOptions = {

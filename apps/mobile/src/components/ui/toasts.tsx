@@ -1,14 +1,19 @@
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+import { type ShownToast, type ToastKind, useShownToast } from "@/lib/toast";
 import { Ground } from "./ground";
 import { Icon, type IconName } from "./icon";
 import { Text, type Tone } from "./text";
 
-type ToastBubbleProps = ToastConfigParams<unknown> & { icon: IconName; tone: Tone };
+const LOOKS: Record<ToastKind, { icon: IconName; tone: Tone }> = {
+  success: { icon: "checkmark-circle", tone: "success" },
+  error: { icon: "alert-circle", tone: "danger" },
+  info: { icon: "information-circle", tone: "action" },
+};
 
-function ToastBubble({ icon, tone, text1, text2, isVisible, onPress }: ToastBubbleProps) {
-  if (!isVisible) return null;
+function ToastBubble({ type, text1, text2, onPress }: ShownToast) {
+  const { icon, tone } = LOOKS[type];
   return (
     <Ground tone="dark" role="alert" aria-live="polite" className="w-full px-4">
       <Pressable
@@ -29,16 +34,29 @@ function ToastBubble({ icon, tone, text1, text2, isVisible, onPress }: ToastBubb
   );
 }
 
-const LOOKS: ToastConfig = {
-  success: (toast) => <ToastBubble {...toast} icon="checkmark-circle" tone="success" />,
-  error: (toast) => <ToastBubble {...toast} icon="alert-circle" tone="danger" />,
-  info: (toast) => <ToastBubble {...toast} icon="information-circle" tone="action" />,
-};
+const bubbleOf = (type: ToastKind): ToastConfig[string] =>
+  function Bubble(toast) {
+    return toast.isVisible && <ToastBubble {...toast} type={type} />;
+  };
+
+const BUBBLES = { success: bubbleOf("success"), error: bubbleOf("error"), info: bubbleOf("info") };
 
 // A toast hangs below the header, so that Back stays within reach.
 const BELOW_HEADER = 72;
 
 export function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={LOOKS} topOffset={top + BELOW_HEADER} />;
+  return <Toast config={BUBBLES} topOffset={top + BELOW_HEADER} />;
+}
+
+/** On a phone a sheet is a window of its own, which hides the toast, so it shows a copy. */
+export function ToastOverSheet() {
+  const { top } = useSafeAreaInsets();
+  const shown = useShownToast();
+  if (!shown || Platform.OS === "web") return null;
+  return (
+    <View aria-hidden className="absolute inset-x-0" style={{ top: top + BELOW_HEADER }}>
+      <ToastBubble {...shown} />
+    </View>
+  );
 }

@@ -1,5 +1,4 @@
 import type { ErrorReply } from "@futsal/core";
-import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
 export class RequestError extends Error {
   override readonly name = "RequestError";
@@ -29,16 +28,3 @@ export const isRefusal = (
 
 export const errorMessage = (error: unknown) =>
   error instanceof RequestError ? error.message : "Something went wrong. Try again.";
-
-/** Puts each field's message beside its input, and anything else in the form's `root` error. */
-export function showOnForm<Values extends FieldValues>(
-  form: Pick<UseFormReturn<Values>, "getValues" | "setError">,
-  error: unknown,
-) {
-  const messages = Object.entries((isRefusal(error) && error.fields) || {});
-  const onForm = messages.filter(([name]) => form.getValues(name as Path<Values>) !== undefined);
-  onForm.forEach(([name, message], index) =>
-    form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
-  );
-  if (onForm.length === 0) form.setError("root", { message: errorMessage(error) });
-}

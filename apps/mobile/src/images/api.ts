@@ -1,5 +1,5 @@
-import { imagesApi, listSizeUrl } from "@futsal/core";
-import { absoluteUrl, call } from "@/api";
+import { imagesApi } from "@futsal/core";
+import { call } from "@/api";
 import { filePartOf } from "./local-file";
 import type { LocalPicture } from "./pick";
 
@@ -8,6 +8,3 @@ export async function uploadPicture(picture: LocalPicture, onProgress?: (share: 
   form.append("file", await filePartOf(picture.uri));
   return call(imagesApi.upload, { form, onProgress });
 }
-
-export const avatarUri = ({ avatar_url }: { avatar_url: string | null }) =>
-  avatar_url && absoluteUrl(listSizeUrl(avatar_url));

@@ -1,4 +1,4 @@
-export { avatarUri, uploadPicture } from "./api";
+export { uploadPicture } from "./api";
 export { PictureButtons } from "./components/picture-buttons";
 export { PictureGallery } from "./components/picture-gallery";
 export { PictureView } from "./components/picture-view";

@@ -1,11 +1,9 @@
 import type { NepalDate } from "@futsal/core";
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
 import {
   errorMessage,
   itemsOf,
-  showOnForm,
   useFrame,
   useOnReconnect,
   useRefetchOnFocus,
@@ -54,9 +52,3 @@ export const useCounterStep = (step: CounterStep, bookingId: string) =>
     onSuccess: () => toast.success(STEP_RESULTS[step]),
     onError: (error) => toast.error(errorMessage(error)),
   });
-
-/** Validates and saves a form. A refusal lands on its fields, and what was typed stays. */
-export const submitterOf = <Values extends FieldValues, Parsed>(
-  form: UseFormReturn<Values, unknown, Parsed>,
-  save: (parsed: Parsed) => Promise<unknown>,
-) => form.handleSubmit((parsed) => save(parsed).catch((error) => showOnForm(form, error)));

@@ -1,12 +1,10 @@
 export { refreshLedger } from "./api";
+export { GatewayPageButton } from "./components/gateway-page-button";
 export { Ledger } from "./components/ledger";
+export { NEEDS_CONNECTION, PayButton } from "./components/pay-button";
 export { PaymentList } from "./components/payment-line";
-export {
-  NEEDS_CONNECTION,
-  PayButton,
-  PaymentSheet,
-  PaymentSummary,
-} from "./components/payment-sheet";
+export { PaymentSheet } from "./components/payment-sheet";
+export { PaymentSummary } from "./components/payment-summary";
 export { openGatewayPage } from "./gateway-page";
 export { usePaysInApp } from "./hooks";
 export { paymentKindLabel } from "./labels";

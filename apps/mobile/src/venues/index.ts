@@ -1,7 +1,7 @@
-export { AMENITY_ICONS } from "./amenity-icons";
 export { dayGridQuery, refreshSlots, venueQuery } from "./api";
 export { useAreas } from "./areas";
 export { openVenue, viewedVenues } from "./browsing";
+export { AmenityChips } from "./components/amenity-chips";
 export { VenueScreen } from "./components/detail/venue-screen";
 export { VenueMap } from "./components/map/venue-map";
 export { KATHMANDU } from "./components/map/viewport";

@@ -2,31 +2,28 @@ import type { User } from "@futsal/core";
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
-import { SignedInOnly, useUser } from "@/auth";
+import { ROLE_LABELS, SignedInOnly, useUser } from "@/auth";
 import {
-  Avatar,
   ConfirmSheet,
   ListScreen,
+  PersonAvatar,
   Row,
   RowGroup,
   ScreenScroll,
   Text,
 } from "@/components/ui";
-import { avatarUri } from "@/images";
 import { signOutToWelcome } from "../api";
 import { DeletionSheet } from "./deletion-sheet";
 import { NameSheet } from "./name-sheet";
 import { NotificationSettings } from "./notification-settings";
 import { PhotoSheet } from "./photo-sheet";
 
-const ROLE_LABELS = { player: "Player", owner: "Venue owner" };
-
 type UserProps = { user: User };
 
 function Identity({ user }: UserProps) {
   return (
     <View className="flex-row items-center gap-4 pb-2">
-      <Avatar name={user.display_name} uri={avatarUri(user)} size={64} />
+      <PersonAvatar person={user} size={64} />
       <View className="flex-1">
         <Text variant="overline" tone="action">
           {ROLE_LABELS[user.role]}

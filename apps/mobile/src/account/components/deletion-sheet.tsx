@@ -1,7 +1,7 @@
 import { accountApi, DELETION_DAYS, type Role } from "@futsal/core";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { errorMessage, isRefusal, queryFor } from "@/api";
-import { Button, FieldError, QueryView, Sheet, SkeletonList } from "@/components/ui";
+import { isRefusal, queryFor } from "@/api";
+import { Button, QueryView, RequestFailure, Sheet, SkeletonList } from "@/components/ui";
 import { toast } from "@/lib/toast";
 import { requestDeletion } from "../api";
 import { DeletionConsequences } from "./deletion-consequences";
@@ -18,7 +18,7 @@ export function DeletionSheet({ role, onClose }: DeletionSheetProps) {
   });
   const footer = (
     <>
-      {deletion.error && <FieldError message={errorMessage(deletion.error)} />}
+      <RequestFailure error={deletion.error} />
       <Button
         variant="danger"
         label="Delete my account"

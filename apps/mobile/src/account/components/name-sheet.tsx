@@ -1,8 +1,8 @@
 import { profileChange } from "@futsal/core";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-import { showOnForm } from "@/api";
-import { Button, FieldError, FormTextBox, Sheet } from "@/components/ui";
+import { submitterOf } from "@/api";
+import { FormSheet, FormTextBox } from "@/components/ui";
 import { changeProfile } from "../api";
 
 type NameSheetProps = { name: string; onClose: () => void };
@@ -12,17 +12,15 @@ export function NameSheet({ name, onClose }: NameSheetProps) {
     resolver: zodResolver(profileChange),
     defaultValues: { display_name: name },
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const save = form.handleSubmit((change) =>
-    changeProfile(change).then(onClose, (error) => showOnForm(form, error)),
-  );
+  const saveFromKeyboard = submitterOf(form, (change) => changeProfile(change).then(onClose));
+
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Change name"
-      holdsInput={isDirty}
+      saveLabel="Save"
+      form={form}
+      onSave={changeProfile}
       onClose={onClose}
-      footer={<Button label="Save" busy={isSubmitting} onPress={save} />}
     >
       <FormTextBox
         control={form.control}
@@ -31,9 +29,8 @@ export function NameSheet({ name, onClose }: NameSheetProps) {
         autoFocus
         autoCapitalize="words"
         autoComplete="name"
-        onSubmitEditing={() => save()}
+        onSubmitEditing={() => saveFromKeyboard()}
       />
-      <FieldError message={errors.root?.message} />
-    </Sheet>
+    </FormSheet>
   );
 }

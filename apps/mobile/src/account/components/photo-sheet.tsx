@@ -1,9 +1,8 @@
 import type { User } from "@futsal/core";
 import { useMutation } from "@tanstack/react-query";
 import { View } from "react-native";
-import { errorMessage } from "@/api";
-import { Avatar, Button, FieldError, Sheet } from "@/components/ui";
-import { avatarUri, PictureButtons } from "@/images";
+import { Avatar, Button, PersonAvatar, RequestFailure, Sheet } from "@/components/ui";
+import { PictureButtons } from "@/images";
 import { changePhoto } from "../api";
 
 type PhotoSheetProps = { user: User; onClose: () => void };
@@ -14,10 +13,14 @@ export function PhotoSheet({ user, onClose }: PhotoSheetProps) {
   return (
     <Sheet open title="Change photo" onClose={onClose}>
       <View className="items-center">
-        <Avatar name={user.display_name} uri={picked?.uri ?? avatarUri(user)} size={120} />
+        {picked ? (
+          <Avatar name={user.display_name} uri={picked.uri} size={120} />
+        ) : (
+          <PersonAvatar person={user} size={120} />
+        )}
       </View>
       <PictureButtons onPicked={saving.mutate} disabled={saving.isPending} />
-      {saving.error && <FieldError message={errorMessage(saving.error)} />}
+      <RequestFailure error={saving.error} />
       {picked && (
         <Button
           label={saving.error ? "Retry" : "Saving"}

@@ -2,7 +2,7 @@ import { type Channel, codeRequest, SIGN_IN_CODE_DIGITS } from "@futsal/core";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import type { TextInputProps } from "react-native";
-import { showOnForm } from "@/api";
+import { submitterOf } from "@/api";
 import { Button, FieldError, FormTextBox } from "@/components/ui";
 import { requestCode, type SentCode } from "../api";
 import { useServerInfo } from "../hooks";
@@ -36,11 +36,8 @@ export function ContactStep({ typedBefore, onSent }: ContactStepProps) {
   });
   const { errors, isSubmitting } = form.formState;
 
-  const submit = form.handleSubmit(({ contact }) =>
-    requestCode(contact).then(
-      (sent) => onSent(sent, form.getValues("contact")),
-      (error) => showOnForm(form, error),
-    ),
+  const submit = submitterOf(form, ({ contact }) =>
+    requestCode(contact).then((sent) => onSent(sent, form.getValues("contact"))),
   );
 
   return (

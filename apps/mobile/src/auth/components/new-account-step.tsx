@@ -3,11 +3,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { Button, Field, FieldError, FormTextBox, OptionCard } from "@/components/ui";
+import { ROLE_LABELS } from "../labels";
 import { StepHeading } from "./step-heading";
 
-const ROLE_CARDS: Record<Role, { label: string; detail: string }> = {
-  player: { label: "Player", detail: "Book courts and join matches" },
-  owner: { label: "Venue owner", detail: "List your courts and take bookings" },
+const ROLE_DETAILS: Record<Role, string> = {
+  player: "Book courts and join matches",
+  owner: "List your courts and take bookings",
 };
 
 type NewAccountStepProps = {
@@ -39,7 +40,8 @@ export function NewAccountStep({ busy, error, onSubmit }: NewAccountStepProps) {
           {ROLES.map((role) => (
             <OptionCard
               key={role}
-              {...ROLE_CARDS[role]}
+              label={ROLE_LABELS[role]}
+              detail={ROLE_DETAILS[role]}
               selected={role === chosen}
               onPress={() => choose(role)}
             />

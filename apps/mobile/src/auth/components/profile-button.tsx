@@ -1,8 +1,6 @@
-import { listSizeUrl } from "@futsal/core";
 import { router } from "expo-router";
 import { Pressable } from "react-native";
-import { absoluteUrl } from "@/api";
-import { Avatar, IconButton } from "@/components/ui";
+import { IconButton, PersonAvatar } from "@/components/ui";
 import { useUser } from "../session";
 
 export function ProfileButton() {
@@ -22,10 +20,7 @@ export function ProfileButton() {
       onPress={() => router.navigate("/profile")}
       className="rounded-full active:opacity-60"
     >
-      <Avatar
-        name={user.display_name}
-        uri={user.avatar_url && absoluteUrl(listSizeUrl(user.avatar_url))}
-      />
+      <PersonAvatar person={user} />
     </Pressable>
   );
 }

@@ -1,7 +1,6 @@
 import type { ServerInfo } from "@futsal/core";
 import { useMutation } from "@tanstack/react-query";
-import { errorMessage } from "@/api";
-import { Avatar, FieldError, Notice, Row, RowGroup, Spinner } from "@/components/ui";
+import { Avatar, Notice, RequestFailure, Row, RowGroup, Spinner } from "@/components/ui";
 import { signInAsSample } from "../api";
 
 type SampleAccountsProps = { accounts: ServerInfo["sample_accounts"] };
@@ -25,7 +24,7 @@ export function SampleAccounts({ accounts }: SampleAccountsProps) {
           ))}
         </RowGroup>
       )}
-      {error && <FieldError message={errorMessage(error)} />}
+      <RequestFailure error={error} />
     </>
   );
 }

@@ -8,8 +8,7 @@ import {
 } from "@futsal/core";
 import { router } from "expo-router";
 import { Pressable, View } from "react-native";
-import { Avatar, CountBadge, Text } from "@/components/ui";
-import { avatarUri } from "@/images";
+import { CountBadge, PersonAvatar, Text } from "@/components/ui";
 
 function whenLabel(time: Instant, now: Instant) {
   const date = nepalDateOf(time);
@@ -32,7 +31,7 @@ export function ConversationRow({ conversation, userId, now }: ConversationRowPr
       onPress={() => router.navigate(links.conversation(id))}
       className="flex-row items-center gap-3 pl-5 active:bg-sunken"
     >
-      <Avatar name={other_member.display_name} uri={avatarUri(other_member)} size={48} />
+      <PersonAvatar person={other_member} size={48} />
       <View className="flex-1 border-b border-line py-3.5 pr-5">
         <View className="flex-row items-center gap-3">
           <Text weight="bold" numberOfLines={1} className="flex-1">

@@ -1,5 +1,7 @@
+import { listSizeUrl, type Person } from "@futsal/core";
 import { Image } from "expo-image";
 import { StyleSheet, Text, View } from "react-native";
+import { absoluteUrl } from "@/api/server-url";
 
 type AvatarProps = { name: string; uri?: string | null; size?: number };
 
@@ -38,4 +40,11 @@ export function Avatar({ name, uri, size = 44 }: AvatarProps) {
       ) : null}
     </View>
   );
+}
+
+type PersonAvatarProps = { person: Pick<Person, "display_name" | "avatar_url">; size?: number };
+
+export function PersonAvatar({ person: { display_name, avatar_url }, size }: PersonAvatarProps) {
+  const uri = avatar_url && absoluteUrl(listSizeUrl(avatar_url));
+  return <Avatar name={display_name} uri={uri} size={size} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Button } from "./button";
-import { FieldError } from "./field";
+import { RequestFailure } from "./field";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
 
@@ -12,7 +12,7 @@ type ConfirmSheetProps = {
   cancelLabel?: string;
   destructive?: boolean;
   busy?: boolean;
-  error?: string;
+  error?: unknown;
   onConfirm: () => void;
   onClose: () => void;
   children?: ReactNode;
@@ -31,7 +31,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   const footer = (
     <>
-      <FieldError message={error} />
+      <RequestFailure error={error} />
       <Button
         variant={destructive ? "danger" : "primary"}
         label={confirmLabel}

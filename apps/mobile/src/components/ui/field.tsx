@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { errorMessage } from "@/api/request-error";
 import { Text } from "./text";
 
 type FieldErrorProps = { message?: string };
@@ -11,6 +12,13 @@ export function FieldError({ message }: FieldErrorProps) {
       {message}
     </Text>
   );
+}
+
+type RequestFailureProps = { error: unknown };
+
+/** Why a request failed, if it did. */
+export function RequestFailure({ error }: RequestFailureProps) {
+  return <FieldError message={error ? errorMessage(error) : undefined} />;
 }
 
 export type FieldProps = { label: string; error?: string; hint?: string; className?: string };

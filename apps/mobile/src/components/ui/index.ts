@@ -1,4 +1,4 @@
-export { Avatar } from "./avatar";
+export { Avatar, PersonAvatar } from "./avatar";
 export { BackButton, goBack } from "./back-button";
 export { Badge, type BadgeTone, CountBadge } from "./badge";
 export { Button } from "./button";
@@ -10,8 +10,9 @@ export { DateField, DateStepper } from "./date-controls";
 export { DatePicker } from "./date-picker";
 export { DiscardGuard } from "./discard-guard";
 export { EmptyCard, ErrorCard } from "./empty-card";
-export { Field, FieldError } from "./field";
+export { Field, FieldError, RequestFailure } from "./field";
 export { FormChips, FormSwitchRow, FormTextBox } from "./form-controls";
+export { FormSheet } from "./form-sheet";
 export { Ground } from "./ground";
 export { Icon, type IconName, Spinner } from "./icon";
 export { IconButton } from "./icon-button";

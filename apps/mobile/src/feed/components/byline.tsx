@@ -1,8 +1,7 @@
 import type { Author, Instant } from "@futsal/core";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Avatar, Text } from "@/components/ui";
-import { avatarUri } from "@/images";
+import { PersonAvatar, Text } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { openPerson } from "../navigation";
 import { ageLabel } from "../text";
@@ -28,7 +27,7 @@ export function Byline({ author, writtenAt, area, avatarSize = 40, children }: B
         onPress={() => id && openPerson(id)}
         className="min-h-11 shrink flex-row items-center gap-3 active:opacity-60"
       >
-        <Avatar name={display_name} uri={avatarUri(author)} size={avatarSize} />
+        <PersonAvatar person={author} size={avatarSize} />
         <View className="shrink">
           <Text weight="bold" tone={id ? "ink" : "muted"} numberOfLines={1}>
             {display_name}

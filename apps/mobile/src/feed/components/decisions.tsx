@@ -2,8 +2,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { errorMessage } from "@/api";
-import { Button, FieldError, OptionCard, Text } from "@/components/ui";
+import { Button, OptionCard, RequestFailure, Text } from "@/components/ui";
 import { toast } from "@/lib/toast";
 import { blockPerson, type Writing } from "../api";
 
@@ -35,7 +34,7 @@ function Decision({ label, act, done, onClose, children }: DecisionProps) {
     <>
       {children}
       <View className="gap-2">
-        <FieldError message={error ? errorMessage(error) : undefined} />
+        <RequestFailure error={error} />
         <Button variant="danger" label={label} disabled={!act} busy={isPending} onPress={mutate} />
         <Button variant="ghost" label="Not now" onPress={onClose} />
       </View>

@@ -1,8 +1,7 @@
 import type { Post } from "@futsal/core";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { Avatar, FadeDown, Icon, PagedList, Text } from "@/components/ui";
-import { avatarUri } from "@/images";
+import { FadeDown, Icon, PagedList, PersonAvatar, Text } from "@/components/ui";
 import { type OutboxEntry, useOutbox } from "@/lib/outbox";
 import { useFeed } from "../hooks";
 import { postOutbox, type UnsentPost } from "../outboxes";
@@ -35,7 +34,7 @@ function NewPostsPill({ posts, onPress }: { posts: Post[]; onPress: () => void }
         <View className="flex-row pl-1">
           {authors.slice(0, 3).map((author) => (
             <View key={author.id} className="-ml-1.5 rounded-full border-2 border-action">
-              <Avatar name={author.display_name} uri={avatarUri(author)} size={24} />
+              <PersonAvatar person={author} size={24} />
             </View>
           ))}
         </View>

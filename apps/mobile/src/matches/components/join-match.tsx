@@ -5,7 +5,7 @@ import { withSignIn } from "@/auth";
 import { Button, Text } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { haptics } from "@/lib/haptics";
-import { openGatewayPage, PaymentSheet } from "@/payments";
+import { GatewayPageButton, openGatewayPage, PaymentSheet } from "@/payments";
 import { joinMatch } from "../api";
 import { useCanJoin } from "../hooks";
 import { leavingTerms } from "../labels";
@@ -44,13 +44,7 @@ export function JoinMatch({ match, atOnce }: JoinMatchProps) {
     <>
       {canJoin && <Button label={`Join for ${nprLabel(share_npr)}`} onPress={openSheet} />}
       {my_hold && !awaited && <Button label="Try again" onPress={openSheet} />}
-      {awaited?.checkout_url && (
-        <Button
-          icon="open-outline"
-          label="Open the payment page"
-          onPress={() => openGatewayPage(awaited)}
-        />
-      )}
+      <GatewayPageButton awaited={awaited} />
       <PaymentSheet
         open={paying}
         amountNpr={share_npr}

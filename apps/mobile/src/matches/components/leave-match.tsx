@@ -1,7 +1,6 @@
 import { canLeave, nprLabel, type PublicMatch } from "@futsal/core";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { errorMessage } from "@/api";
 import { Button, ConfirmSheet } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { toast } from "@/lib/toast";
@@ -46,7 +45,7 @@ export function LeaveMatch({ match }: LeaveMatchProps) {
         cancelLabel="Keep my spot"
         destructive
         busy={leave.isPending}
-        error={leave.isError ? errorMessage(leave.error) : undefined}
+        error={leave.error}
         onConfirm={() => leave.mutate()}
         onClose={() => setAsking(false)}
       />

@@ -1,8 +1,7 @@
 import { countLabel, FORMER_USER, type MatchWithPlayers, type Person } from "@futsal/core";
 import { router } from "expo-router";
 import { useUser, withSignIn } from "@/auth";
-import { Avatar, IconButton, Row, RowGroup } from "@/components/ui";
-import { avatarUri } from "@/images";
+import { Avatar, IconButton, PersonAvatar, Row, RowGroup } from "@/components/ui";
 
 function Member({ person, detail }: { person: Person | null; detail?: string }) {
   const viewerId = useUser()?.id;
@@ -18,7 +17,7 @@ function Member({ person, detail }: { person: Person | null; detail?: string }) 
       label={display_name}
       detail={detail}
       value={id === viewerId ? "You" : undefined}
-      leading={<Avatar name={display_name} uri={avatarUri(person)} size={36} />}
+      leading={<PersonAvatar person={person} size={36} />}
       trailing={
         id !== viewerId && (
           <IconButton

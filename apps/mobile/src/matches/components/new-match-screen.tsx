@@ -14,7 +14,7 @@ import {
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import { useForm, useWatch } from "react-hook-form";
-import { showOnForm } from "@/api";
+import { submitterOf } from "@/api";
 import { SignedInOnly } from "@/auth";
 import { gameLabel, useBooking } from "@/bookings";
 import {
@@ -51,13 +51,9 @@ function NewMatchForm({ booking }: { booking: Booking }) {
   }
 
   async function publish(request: NewMatch) {
-    try {
-      const match = await hostMatch(request);
-      toast.success("Your match is public");
-      router.replace(links.match(match.id));
-    } catch (error) {
-      showOnForm(form, error);
-    }
+    const match = await hostMatch(request);
+    toast.success("Your match is public");
+    router.replace(links.match(match.id));
   }
 
   const footer = (
@@ -66,7 +62,7 @@ function NewMatchForm({ booking }: { booking: Booking }) {
       <Button
         label="Publish match"
         busy={formState.isSubmitting}
-        onPress={form.handleSubmit(publish)}
+        onPress={submitterOf(form, publish)}
       />
     </>
   );

@@ -8,15 +8,10 @@ import { gameLabel } from "@/bookings";
 import { Button, IconButton, Sheet } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { shareFile, shareText } from "@/lib/share";
-import { toast } from "@/lib/toast";
 import { invitationOf } from "../labels";
 
-const tellOfFailure = () => toast.error("That couldn't be shared");
-
 const sharePicture = (content: string) =>
-  shareFile({ name: "futsal-match.png", mimeType: "image/png", content, encoding: "base64" }).catch(
-    tellOfFailure,
-  );
+  shareFile({ name: "futsal-match.png", mimeType: "image/png", content, encoding: "base64" });
 
 type ShareMatchProps = { match: PublicMatch };
 
@@ -31,7 +26,7 @@ export function ShareMatch({ match }: ShareMatchProps) {
       <Button
         icon="link"
         label="Send the link"
-        onPress={() => shareText(invitationOf(match, link)).catch(tellOfFailure)}
+        onPress={() => shareText(invitationOf(match, link))}
       />
       <Button
         variant="secondary"

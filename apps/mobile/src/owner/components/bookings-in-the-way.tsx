@@ -1,6 +1,6 @@
 import { bookingsApi, countLabel, gameTimeLabel, netPaid, nprLabel, sumOf } from "@futsal/core";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { errorMessage, queryFor } from "@/api";
+import { queryFor } from "@/api";
 import { ConfirmSheet, QueryView, Row, RowGroup, Text, ValueRow } from "@/components/ui";
 import { cancelWithFullRefunds } from "../api";
 import { bookerLabel } from "../labels";
@@ -39,7 +39,7 @@ export function BookingsInTheWay({ closing, onCleared, onClose }: BookingsInTheW
       }
       cancelLabel="Keep them"
       busy={query.isLoading || cancelAll.isPending}
-      error={cancelAll.error ? errorMessage(cancelAll.error) : undefined}
+      error={cancelAll.error}
       onConfirm={() => cancelAll.mutate(bookings)}
       onClose={onClose}
     >

@@ -1,9 +1,8 @@
 import { useIsMutating } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
-import { isRefusal } from "@/api";
+import { isRefusal, submitterOf } from "@/api";
 import { Button, DiscardGuard, FieldError, FormScreen } from "@/components/ui";
-import { submitterOf } from "../hooks";
 import { BookingsInTheWay, type Closing } from "./bookings-in-the-way";
 
 /** Save waits for a mutation with this key, so that a photo on its way is not left behind. */

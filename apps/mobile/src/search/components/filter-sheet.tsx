@@ -1,11 +1,11 @@
-import { AMENITIES, AMENITY_LABELS, type Amenity, countLabel } from "@futsal/core";
+import { countLabel } from "@futsal/core";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
 import { itemsOf } from "@/api";
-import { Button, Chip, ChipGroup, type Choice, Section, Sheet } from "@/components/ui";
+import { Button, ChipGroup, type Choice, Section, Sheet } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
-import { AMENITY_ICONS, useAreas } from "@/venues";
+import { AmenityChips, useAreas } from "@/venues";
 import { resultsQuery, type Search } from "../api";
 import * as choices from "../choices";
 import { type Filters, replaceFilters } from "../filters";
@@ -52,28 +52,6 @@ function TimeChoice({ draft, onChange }: TimeChoiceProps) {
         />
       )}
     </>
-  );
-}
-
-type AmenityChoiceProps = { value?: Amenity[]; onChange: (value: Amenity[]) => void };
-
-function AmenityChoice({ value = [], onChange }: AmenityChoiceProps) {
-  const toggle = (amenity: Amenity) =>
-    onChange(AMENITIES.filter((each) => value.includes(each) !== (each === amenity)));
-  return (
-    <Section title="Amenities">
-      <View className="flex-row flex-wrap gap-2">
-        {AMENITIES.map((amenity) => (
-          <Chip
-            key={amenity}
-            label={AMENITY_LABELS[amenity]}
-            icon={AMENITY_ICONS[amenity]}
-            selected={value.includes(amenity)}
-            onPress={() => toggle(amenity)}
-          />
-        ))}
-      </View>
-    </Section>
   );
 }
 
@@ -152,7 +130,7 @@ export function FilterSheet({ search: { filters, here }, onClose }: FilterSheetP
           onChange={(area) => change({ area, bounds: undefined })}
         />
       )}
-      <AmenityChoice value={draft.amenities} onChange={(amenities) => change({ amenities })} />
+      <AmenityChips value={draft.amenities} onChange={(amenities) => change({ amenities })} />
     </Sheet>
   );
 }

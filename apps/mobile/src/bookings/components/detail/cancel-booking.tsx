@@ -10,7 +10,7 @@ import {
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
-import { callOnce, errorMessage } from "@/api";
+import { callOnce } from "@/api";
 import { Button, Card, ConfirmSheet, Notice, ValueRow } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { refreshBookings, showBooking } from "../../api";
@@ -57,7 +57,7 @@ export function CancelBooking({ booking, by }: CancelBookingProps) {
         cancelLabel="Keep booking"
         destructive
         busy={cancel.isPending}
-        error={cancel.isError ? errorMessage(cancel.error) : undefined}
+        error={cancel.error}
         onConfirm={() => cancel.mutate(refund)}
         onClose={() => setShownRefund(undefined)}
       >

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { toast } from "@/lib/toast";
-import { openGatewayPage, paymentKindLabel, PaymentSheet, usePaysInApp } from "@/payments";
+import { GatewayPageButton, paymentKindLabel, PaymentSheet, usePaysInApp } from "@/payments";
 import { type KnownBooking, refreshBookings } from "../../api";
 import { chargeUnderWay, lastCharge, nextCharge } from "../../charges";
 import { gameLabel } from "../../labels";
@@ -43,13 +43,7 @@ export function PayInApp({ booking }: PayInAppProps) {
 
   return (
     <>
-      {awaited?.checkout_url && (
-        <Button
-          icon="open-outline"
-          label="Open the payment page"
-          onPress={() => openGatewayPage(awaited)}
-        />
-      )}
+      <GatewayPageButton awaited={awaited} />
       {next && (
         <Button
           variant={booking.expires_at ? "primary" : "secondary"}

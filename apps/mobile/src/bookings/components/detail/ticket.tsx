@@ -4,7 +4,6 @@ import QRCode from "react-native-qrcode-svg";
 import { Button, Ground, Text } from "@/components/ui";
 import { serverNow, useServerNow } from "@/lib/clock";
 import { shareFile, shareText } from "@/lib/share";
-import { toast } from "@/lib/toast";
 import { palette } from "@/theme";
 import type { KnownBooking } from "../../api";
 import { calendarFile, teamMessage, ticketLink } from "../../ticket";
@@ -46,8 +45,6 @@ function Stub({ booking }: { booking: KnownBooking }) {
   );
 }
 
-const reportFailure = () => toast.error("That couldn't be shared", "Try again.");
-
 function Sharing({ booking }: { booking: KnownBooking }) {
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -58,7 +55,7 @@ function Sharing({ booking }: { booking: KnownBooking }) {
         label="Share"
         aria-label="Share with the team"
         className="grow"
-        onPress={() => shareText(teamMessage(booking)).catch(reportFailure)}
+        onPress={() => shareText(teamMessage(booking))}
       />
       <Button
         variant="secondary"
@@ -66,7 +63,7 @@ function Sharing({ booking }: { booking: KnownBooking }) {
         icon="calendar-outline"
         label="Add to calendar"
         className="grow"
-        onPress={() => shareFile(calendarFile(booking, serverNow())).catch(reportFailure)}
+        onPress={() => shareFile(calendarFile(booking, serverNow()))}
       />
     </View>
   );

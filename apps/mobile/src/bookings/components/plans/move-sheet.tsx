@@ -11,7 +11,7 @@ import {
 } from "@futsal/core";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { callOnce, errorMessage, isRefusal } from "@/api";
+import { callOnce, isRefusal } from "@/api";
 import { Card, ConfirmSheet, Text, ValueRow } from "@/components/ui";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
@@ -62,7 +62,7 @@ export function MoveSheet({ booking, target, onClose }: MoveSheetProps) {
       title="Move to this time?"
       confirmLabel="Move here"
       busy={move.isPending}
-      error={move.isError ? errorMessage(move.error) : undefined}
+      error={move.error}
       onConfirm={() => move.mutate(undefined, { onSuccess: backToBooking })}
       onClose={onClose}
     >

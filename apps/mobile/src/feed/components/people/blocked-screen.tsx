@@ -1,7 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { SignedInOnly } from "@/auth";
-import { Avatar, Card, EmptyCard, ListScreen, PagedList, Row } from "@/components/ui";
-import { avatarUri } from "@/images";
+import { Card, EmptyCard, ListScreen, PagedList, PersonAvatar, Row } from "@/components/ui";
 import { blockedQuery } from "../../queries";
 import { UnblockButton } from "./unblock-button";
 
@@ -13,7 +12,7 @@ function BlockedList() {
         <Card flush>
           <Row
             label={person.display_name}
-            leading={<Avatar name={person.display_name} uri={avatarUri(person)} />}
+            leading={<PersonAvatar person={person} />}
             trailing={<UnblockButton key={person.id} person={person} />}
           />
         </Card>

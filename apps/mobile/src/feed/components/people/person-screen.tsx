@@ -4,18 +4,17 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { isRefusal, itemsOf } from "@/api";
-import { useUser, withSignIn } from "@/auth";
+import { ROLE_LABELS, useUser, withSignIn } from "@/auth";
 import {
-  Avatar,
   Button,
   EmptyCard,
   ListScreen,
+  PersonAvatar,
   QueryPlaceholder,
   ScreenScroll,
   Sheet,
   Text,
 } from "@/components/ui";
-import { avatarUri } from "@/images";
 import { postsInHand } from "../../cache";
 import { blockedQuery, personQuery } from "../../queries";
 import { BlockDecision } from "../decisions";
@@ -23,18 +22,16 @@ import { PostList } from "../post-list";
 import { PostSkeletons } from "../post/post-skeletons";
 import { UnblockButton } from "./unblock-button";
 
-const ROLE_NAMES: Record<Role, string> = { player: "Player", owner: "Venue owner" };
-
 function NamePlate({ person, role }: { person: Person; role?: Role }) {
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={person.display_name} uri={avatarUri(person)} size={56} />
+      <PersonAvatar person={person} size={56} />
       <View className="flex-1">
         <Text role="heading" variant="heading" numberOfLines={2}>
           {person.display_name}
         </Text>
         <Text variant="small" tone="muted" className="min-h-5">
-          {role && ROLE_NAMES[role]}
+          {role && ROLE_LABELS[role]}
         </Text>
       </View>
     </View>

@@ -13,12 +13,11 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
-import { Button, ConfirmSheet, FormTextBox } from "@/components/ui";
+import { Button, ConfirmSheet, FormSheet, FormTextBox } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { toast } from "@/lib/toast";
 import { recordCash } from "../../api";
 import { useCounterStep } from "../../hooks";
-import { FormSheet } from "../form-sheet";
 import { RUPEES_BOX } from "../typed-boxes";
 
 type BookingProps = { booking: BookingDetail };

@@ -26,6 +26,7 @@ import {
   DateField,
   Field,
   FieldError,
+  FormSheet,
   FormTextBox,
   NumberStepper,
   Segments,
@@ -33,7 +34,6 @@ import {
 import { useServerNow } from "@/lib/clock";
 import { addBlock } from "../../api";
 import { blockLabel } from "../../labels";
-import { FormSheet } from "../form-sheet";
 
 const KINDS = [
   { value: "hours", label: "Hours" },

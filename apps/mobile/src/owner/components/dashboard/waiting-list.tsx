@@ -9,7 +9,6 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { errorMessage } from "@/api";
 import { Button, Card, ConfirmSheet, EmptyCard, Row, ScreenScroll, Section } from "@/components/ui";
 import { toast } from "@/lib/toast";
 import { declineUnpaid } from "../../api";
@@ -93,7 +92,7 @@ function ToConfirm({ booking }: Pick<TaskProps, "booking">) {
         confirmLabel="Cancel booking"
         cancelLabel="Keep it"
         busy={decline.isPending}
-        error={decline.error ? errorMessage(decline.error) : undefined}
+        error={decline.error}
         onConfirm={() => decline.mutate(booking.id)}
         onClose={() => setAsking(false)}
       />

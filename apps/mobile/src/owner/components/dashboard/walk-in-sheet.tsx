@@ -10,11 +10,10 @@ import {
 } from "@futsal/core";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
-import { ChipGroup, FormTextBox, NumberStepper } from "@/components/ui";
+import { ChipGroup, FormSheet, FormTextBox, NumberStepper } from "@/components/ui";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
 import { enterWalkIn } from "../../api";
-import { FormSheet } from "../form-sheet";
 import { RUPEES_BOX } from "../typed-boxes";
 
 /** Free hours in a row on one court, with the price of each. */

@@ -1,12 +1,11 @@
-import { AMENITIES, AMENITY_LABELS, type NewVenue, newVenue, type Venue } from "@futsal/core";
+import { newVenue, type NewVenue, type Venue } from "@futsal/core";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import { useController, useForm } from "react-hook-form";
-import { View } from "react-native";
 import { useUser } from "@/auth";
-import { Chip, FormSwitchRow, FormTextBox, goBack, RowGroup, Section } from "@/components/ui";
+import { FormSwitchRow, FormTextBox, goBack, RowGroup } from "@/components/ui";
 import { toast } from "@/lib/toast";
-import { AMENITY_ICONS } from "@/venues";
+import { AmenityChips } from "@/venues";
 import { saveVenue } from "../../api";
 import { chooseVenue } from "../../hooks";
 import { managePaths } from "../../paths";
@@ -56,7 +55,7 @@ function VenueEditor({ venue }: { venue?: Venue }) {
       <FormTextBox control={form.control} name="name" label="Venue name" autoCapitalize="words" />
       <PlaceFields form={form} />
       <PhotoFields form={form} saved={venue?.pictures ?? []} />
-      <AmenityChips form={form} />
+      <AmenityField form={form} />
       <HoursFields form={form} />
       <TermsFields form={form} />
       <RowGroup title="Listing">
@@ -71,31 +70,7 @@ function VenueEditor({ venue }: { venue?: Venue }) {
   );
 }
 
-function AmenityChips({ form }: VenueFormProps) {
-  const { value: chosen = [], onChange } = useController({
-    control: form.control,
-    name: "amenities",
-  }).field;
-  return (
-    <Section title="Amenities">
-      <View className="flex-row flex-wrap gap-2">
-        {AMENITIES.map((amenity) => {
-          const selected = chosen.includes(amenity);
-          return (
-            <Chip
-              key={amenity}
-              label={AMENITY_LABELS[amenity]}
-              icon={AMENITY_ICONS[amenity]}
-              selected={selected}
-              onPress={() =>
-                onChange(
-                  selected ? chosen.filter((each) => each !== amenity) : [...chosen, amenity],
-                )
-              }
-            />
-          );
-        })}
-      </View>
-    </Section>
-  );
+function AmenityField({ form: { control } }: VenueFormProps) {
+  const { value, onChange } = useController({ control, name: "amenities" }).field;
+  return <AmenityChips value={value} onChange={onChange} />;
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
-import { Button, FieldError, Sheet } from "@/components/ui";
-import { submitterOf } from "../hooks";
+import { submitterOf } from "@/api/forms";
+import { Button } from "./button";
+import { FieldError } from "./field";
+import { Sheet } from "./sheet";
 
 type FormSheetProps<Values extends FieldValues, Parsed> = {
   title: string;

@@ -1,0 +1,3 @@
+import type { Role } from "@futsal/core";
+
+export const ROLE_LABELS: Record<Role, string> = { player: "Player", owner: "Venue owner" };

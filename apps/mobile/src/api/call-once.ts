@@ -48,15 +48,20 @@ async function withStoredKey<Result>(request: string, send: (key: string) => Pro
   }
 }
 
+type OnceOptions<E extends Endpoint> = Pick<CallOptions<E>, "params" | "query" | "body"> & {
+  /** What the user saw when asking. Once that has changed, the same request is a new one. */
+  seen?: unknown;
+};
+
 /**
  * For requests that move money or create content. The same request keeps the same key until the
  * server has answered it, even across a restart, so trying again does nothing twice.
  */
 export function callOnce<E extends Endpoint>(
   endpoint: E,
-  options: Pick<CallOptions<E>, "params" | "query" | "body"> = {},
+  { seen, ...options }: OnceOptions<E> = {},
 ) {
-  const request = hashKey([endpoint.method, endpoint.path, options]);
+  const request = hashKey([endpoint.method, endpoint.path, options, seen]);
   const result =
     running.get(request) ?? withStoredKey(request, (key) => call(endpoint, { ...options, key }));
   running.set(request, result);

@@ -65,10 +65,13 @@ async function showChanged(booking: BookingDetail) {
 export const enterWalkIn = (body: NewWalkIn) =>
   callOnce(bookingsApi.enterWalkIn, { body }).then(showChanged);
 
-export const recordCash = (id: string, amount_npr: number) =>
-  callOnce(bookingsApi.pay, { params: { id }, body: { method: "cash", amount_npr } }).then(
-    showChanged,
-  );
+/** A second note of the same amount is no retry, even if the reply to the first was lost. */
+export const recordCash = ({ id, paid_npr }: Booking, amount_npr: number) =>
+  callOnce(bookingsApi.pay, {
+    params: { id },
+    body: { method: "cash", amount_npr },
+    seen: paid_npr,
+  }).then(showChanged);
 
 export type CounterStep = "confirm" | "markNoShow" | "markCashReturned";
 

@@ -75,6 +75,8 @@ export function CounterActions({ booking }: BookingProps) {
 }
 
 function CashSheet({ booking, onClose }: BookingProps & { onClose: () => void }) {
+  // A retry is for the booking as the sheet found it, although the first try may have changed it.
+  const [asOpened] = useState(booking);
   const dueNpr = amountDue(booking);
   const form = useForm({
     resolver: zodResolver(cashPayment),
@@ -87,7 +89,7 @@ function CashSheet({ booking, onClose }: BookingProps & { onClose: () => void })
       saveLabel="Save payment"
       form={form}
       onSave={async ({ amount_npr }) => {
-        await recordCash(booking.id, amount_npr);
+        await recordCash(asOpened, amount_npr);
         toast.success(`${nprLabel(amount_npr)} recorded`);
       }}
       onClose={onClose}

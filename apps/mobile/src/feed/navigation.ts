@@ -8,6 +8,6 @@ export const openComposer = () => withSignIn("write a post", () => router.naviga
 
 export const openPost = (id: string) => router.navigate(links.post(id));
 
-export const openPerson = (id: string) => router.navigate(`/people/${id}`);
+export const openPerson = (id: string) => router.navigate(links.person(id));
 
 export const sharePost = (id: string) => void shareText(absoluteUrl(links.post(id)));

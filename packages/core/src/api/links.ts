@@ -6,6 +6,9 @@ export const links = {
   booking: (id: string) => `/bookings/${id}` as const,
   match: (id: string) => `/matches/${id}` as const,
   post: (id: string) => `/posts/${id}` as const,
+  person: (id: string) => `/people/${id}` as const,
+  chatWithOwner: (venueId: string) => `/chat/new?venue_id=${venueId}` as const,
+  chatWithUser: (userId: string) => `/chat/new?user_id=${userId}` as const,
   conversation: (id: string) => `/chat/${id}` as const,
   checkout: ({ venue_id, court_id, starts_at, hours = 1 }: SlotAddress) =>
     `/checkout?venue_id=${venue_id}&court_id=${court_id}&starts_at=${starts_at}&hours=${hours}` as const,

@@ -6,7 +6,7 @@ import QRCode from "react-native-qrcode-svg";
 import { syncClock } from "@/lib/clock";
 import { InApp, memorySocket, page, refusal, renderInApp, server, signInAs } from "@/testing";
 import { BookingScreen, useLiveBookings } from "..";
-import { aBooking, aPayment, at, NOW } from "./examples";
+import { aBooking, aPayment, at, NOW } from "@/testing/examples";
 
 const { id } = aBooking();
 const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));

@@ -8,7 +8,7 @@ import { syncClock } from "@/lib/clock";
 import { memorySocket, page, refusal, renderInApp, server, setOnline, signInAs } from "@/testing";
 import { dayGridQuery, openCheckout } from "@/venues";
 import { CheckoutScreen } from "..";
-import { aBooking, aPayment, at, court, DATE, gridOf, NOW, venue } from "./examples";
+import { aBooking, aPayment, at, court, DATE, gridOf, NOW, venue } from "@/testing/examples";
 
 const slot = {
   court_id: court.id,

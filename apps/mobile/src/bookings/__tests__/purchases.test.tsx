@@ -7,7 +7,7 @@ import { noAnswer, page, refusal, renderInApp, server, signInAs } from "@/testin
 import { PurchaseNotices } from "../components/list/purchase-notices";
 import { offerAt, purchaseOf } from "../orders";
 import { buy, resumePurchases, usePurchases } from "../purchases";
-import { aBooking, at, court, NOW, venue } from "./examples";
+import { aBooking, at, court, NOW, venue } from "@/testing/examples";
 
 const purchase = purchaseOf(
   offerAt(venue, { court_id: court.id, starts_at: at(19), hours: 1 }),

@@ -1,3 +1,4 @@
+import { links } from "@futsal/core";
 import { router } from "expo-router";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,20 +14,20 @@ export function ThreadScreen({ id }: ThreadScreenProps) {
   const { bottom } = useSafeAreaInsets();
   const user = useUser();
   const conversation = useConversation(id);
-  const other = conversation?.other_member;
+  const { id: otherId, display_name = "Chat" } = conversation?.other_member ?? {};
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
       <ListScreen
         back
-        title={other?.display_name ?? "Chat"}
+        title={display_name}
         subtitle={conversation?.venue_name ?? undefined}
         offline={{ message: "No connection. Messages go when it is back." }}
         actions={
-          other?.id && (
+          otherId && (
             <IconButton
               icon="person-outline"
-              label={`About ${other.display_name}`}
-              onPress={() => router.navigate(`/people/${other.id}`)}
+              label={`About ${display_name}`}
+              onPress={() => router.navigate(links.person(otherId))}
             />
           )
         }
@@ -34,7 +35,7 @@ export function ThreadScreen({ id }: ThreadScreenProps) {
         <SignedInOnly reason="read your messages">
           {user && (
             <Thread id={id} userId={user.id}>
-              <MessageBox conversationId={id} closed={other?.id === null} />
+              <MessageBox conversationId={id} closed={otherId === null} />
             </Thread>
           )}
         </SignedInOnly>

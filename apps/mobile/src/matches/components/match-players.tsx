@@ -1,4 +1,4 @@
-import { countLabel, FORMER_USER, type MatchWithPlayers, type Person } from "@futsal/core";
+import { countLabel, FORMER_USER, links, type MatchWithPlayers, type Person } from "@futsal/core";
 import { router } from "expo-router";
 import { useUser, withSignIn } from "@/auth";
 import { Avatar, IconButton, PersonAvatar, Row, RowGroup } from "@/components/ui";
@@ -11,7 +11,7 @@ function Member({ person, detail }: { person: Person | null; detail?: string }) 
     );
 
   const { id, display_name } = person;
-  const message = () => withSignIn("send a message", () => router.push(`/chat/new?user_id=${id}`));
+  const message = () => withSignIn("send a message", () => router.push(links.chatWithUser(id)));
   return (
     <Row
       label={display_name}

@@ -1,7 +1,7 @@
 import { instantAt, links, venuesApi } from "@futsal/core";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { at, court, DATE, gridOf, NOW, venue } from "@/bookings/__tests__/examples";
+import { at, court, DATE, gridOf, NOW, venue } from "@/testing/examples";
 import { syncClock } from "@/lib/clock";
 import { memorySocket, renderInApp, server } from "@/testing";
 import { SlotsTab } from "../components/slots/slots-tab";

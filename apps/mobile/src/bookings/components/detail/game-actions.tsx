@@ -44,7 +44,7 @@ export function GameActions({ booking }: GameActionsProps) {
       <Row
         icon="chatbubble-outline"
         label="Message owner"
-        onPress={() => router.push(`/chat/new?venue_id=${venue_id}`)}
+        onPress={() => router.push(links.chatWithOwner(venue_id))}
       />
       <Row
         icon="location-outline"

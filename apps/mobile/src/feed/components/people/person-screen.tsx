@@ -1,4 +1,4 @@
-import { FORMER_USER, type Person, type Role } from "@futsal/core";
+import { FORMER_USER, links, type Person, type Role } from "@futsal/core";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -47,9 +47,7 @@ function MessageOrBlock({ person: { id, display_name } }: { person: Person }) {
         size="small"
         icon="chatbubble-outline"
         label="Message"
-        onPress={() =>
-          withSignIn("send a message", () => router.navigate(`/chat/new?user_id=${id}`))
-        }
+        onPress={() => withSignIn("send a message", () => router.navigate(links.chatWithUser(id)))}
         className="flex-1"
       />
       <Button

@@ -1,4 +1,5 @@
-import { type BookingDetail, gameTimeLabel } from "@futsal/core";
+import { type BookingDetail, gameTimeLabel, links } from "@futsal/core";
+import { router } from "expo-router";
 import { Linking, View } from "react-native";
 import {
   BookingMoney,
@@ -45,7 +46,7 @@ const dial = (phone: string) =>
 
 function BookerCard({ booking }: { booking: BookingDetail }) {
   const name = bookerLabel(booking.player_name ?? booking.walk_in_name);
-  const phone = booking.walk_in_phone;
+  const { walk_in_phone: phone, player_id, venue_id } = booking;
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
@@ -72,6 +73,15 @@ function BookerCard({ booking }: { booking: BookingDetail }) {
         </View>
         <BookingStatusBadge booking={booking} />
       </View>
+      {player_id && booking.player_name && (
+        <Button
+          size="small"
+          variant="secondary"
+          icon="chatbubble-outline"
+          label="Message player"
+          onPress={() => router.push(`${links.chatWithUser(player_id)}&venue_id=${venue_id}`)}
+        />
+      )}
       {phone && (
         <Button
           size="small"

@@ -1,4 +1,4 @@
-import type { Venue } from "@futsal/core";
+import { links, type Venue } from "@futsal/core";
 import { router } from "expo-router";
 import { useUser, withSignIn } from "@/auth";
 import { Button, IconButton } from "@/components/ui";
@@ -7,7 +7,7 @@ type MessageOwnerProps = { venue: Venue; compact?: boolean };
 
 export function MessageOwner({ venue, compact }: MessageOwnerProps) {
   if (useUser()?.id === venue.owner_id) return null;
-  const openChat = () => router.navigate(`/chat/new?venue_id=${venue.id}`);
+  const openChat = () => router.navigate(links.chatWithOwner(venue.id));
   const button = {
     icon: "chatbubble-ellipses-outline",
     label: "Message owner",

@@ -34,7 +34,7 @@ export const tooFast = (message: string, code = "too_fast") => new Refusal(429, 
 const MAX_FIELDS_NAMED = 20;
 
 /** The first complaint about each field, by its dotted path. `whole` names the input itself. */
-export function fieldsOf(error: z.ZodError, whole: string): Fields {
+function fieldsOf(error: z.ZodError, whole: string): Fields {
   const fields: Fields = {};
   for (const { path, message } of error.issues.slice(0, MAX_FIELDS_NAMED)) {
     fields[path.join(".") || whole] ??= message;
@@ -42,10 +42,17 @@ export function fieldsOf(error: z.ZodError, whole: string): Fields {
   return fields;
 }
 
+const breaksRule = (issue: z.core.$ZodIssue) => issue.code === "custom" && issue.params?.rule;
+
+/** Input that is well formed and only breaks a rule, as `field.AS_RULE` marks them, is not malformed. */
+export function refusalOfInput(error: z.ZodError, whole: string) {
+  const fields = fieldsOf(error, whole);
+  if (!error.issues.every(breaksRule)) return malformed(fields);
+  return refused("against_rules", [...new Set(Object.values(fields))].join("; "), fields);
+}
+
 /** For a patch that is well formed by itself, but may break a rule once applied to the stored row. */
 export function checkPatched(schema: z.ZodType, patched: unknown) {
   const { error } = schema.safeParse(patched);
-  if (!error) return;
-  const fields = fieldsOf(error, "body");
-  throw refused("conflicting_fields", [...new Set(Object.values(fields))].join("; "), fields);
+  if (error) throw refusalOfInput(error, "body");
 }

@@ -38,7 +38,7 @@ const PEAK_FIELDS = ["peak_price_npr", "peak_start", "peak_end"] as const;
 
 export const newCourt = courtFields.superRefine((fields, context) => {
   const refuse = (name: string, message: string) =>
-    context.addIssue({ code: "custom", path: [name], message });
+    context.addIssue({ ...field.AS_RULE, code: "custom", path: [name], message });
   const missing = PEAK_FIELDS.filter((name) => !fields[name]);
   if (missing.length === PEAK_FIELDS.length) return;
   for (const name of missing) refuse(name, "A peak needs its price, its start and its end");
@@ -65,10 +65,12 @@ export const newBlock = z
     reason: field.blankable(field.line(200)),
   })
   .refine((block) => block.ends_at > block.starts_at, {
+    ...field.AS_RULE,
     path: ["ends_at"],
     error: "The end must come after the start",
   })
   .refine((block) => !(lengthInHours(block) > MAX_BLOCK_DAYS * 24), {
+    ...field.AS_RULE,
     path: ["ends_at"],
     error: "A block lasts a year at most",
   });

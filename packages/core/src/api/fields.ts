@@ -19,6 +19,9 @@ const MAX_UNITS_PER_CHARACTER = 16;
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const VISIBLE = /[^\s\u200b-\u200f\u2060]/;
 
+/** Marks a check as a rule of the marketplace, which the server answers with 422 and not 400. */
+export const AS_RULE = { params: { rule: true } };
+
 type Reader<Value> = (typed: string) => Value | undefined;
 
 const typedAs = <Value>(read: Reader<Value>, message: string) =>
@@ -84,10 +87,10 @@ export const instant = z
 export const hourStart = instant.pipe(
   z
     .string()
-    .refine(
-      (time) => time === startOfNepalHour(time),
-      "Choose a whole hour in Nepal time; 18:00 is 12:15Z",
-    ),
+    .refine((time) => time === startOfNepalHour(time), {
+      ...AS_RULE,
+      error: "Choose a whole hour in Nepal time; 18:00 is 12:15Z",
+    }),
 );
 
 export const latitude = z.number("Place the pin on the map").min(-90).max(90);

@@ -44,6 +44,7 @@ export const newMatch = z
     skill: z.enum(SKILLS, "Choose casual or competitive"),
   })
   .refine((match) => match.host_spots < match.slots_total, {
+    ...field.AS_RULE,
     path: ["host_spots"],
     error: "Leave at least one spot for others",
   });

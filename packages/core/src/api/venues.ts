@@ -36,6 +36,7 @@ export const refundPolicyInput = z
     partial_pct: field.percent,
   })
   .refine((policy) => policy.full_refund_hours >= policy.partial_refund_hours, {
+    ...field.AS_RULE,
     path: ["full_refund_hours"],
     error: "A full refund needs at least as many hours' notice as a partial one",
   });
@@ -98,7 +99,11 @@ const venueFields = z.object({
 
 export const newVenue = venueFields.refine(
   (terms) => terms.deposit_pct > 0 || terms.allow_counter_payment,
-  { path: ["deposit_pct"], error: "A deposit of 0% needs counter payment to be allowed" },
+  {
+    ...field.AS_RULE,
+    path: ["deposit_pct"],
+    error: "A deposit of 0% needs counter payment to be allowed",
+  },
 );
 export type NewVenue = z.output<typeof newVenue>;
 

@@ -112,3 +112,11 @@ test("the 61st message in a minute has to wait", async () => {
   await server.passMinutes(1);
   expect(await asha.say("Too soon", id)).toMatchObject({ sent_at: server.now() });
 });
+
+test("messages sent just before the socket closes are all delivered", async ({ server }) => {
+  const { asha, bikash } = await startChatting(server);
+  const lines = ["Late", "Start without me", "Sorry"];
+  for (const line of lines) asha.write(line);
+  asha.socket.socket.close();
+  for (const line of lines) expect((await bikash.socket.next("message.new")).body).toBe(line);
+});

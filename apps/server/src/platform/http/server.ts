@@ -16,7 +16,7 @@ import { acceptWebSockets } from "../socket/route";
 import { refusalFor } from "./failures";
 import { createRateLimits } from "./rate-limits";
 import type { Route, Viewer } from "./route";
-import { speakZod } from "./schemas";
+import { readJsonBodies, speakZod } from "./schemas";
 import { serveWebApp } from "./web-app";
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -89,6 +89,7 @@ export async function createHttpServer(platform: Platform, options: HttpOptions)
     return503OnClosing: false,
   });
   speakZod(server);
+  readJsonBodies(server);
   server.decorateRequest("viewer", null);
   server.setErrorHandler(sendFailure);
 

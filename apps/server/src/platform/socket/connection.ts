@@ -4,7 +4,7 @@ import type { WebSocket } from "ws";
 import { z } from "zod";
 import { refusalFor } from "../http/failures";
 import type { Viewer } from "../http/route";
-import { fieldsOf, malformed, notSignedIn, refused } from "../refusal";
+import { malformed, notSignedIn, refusalOfInput, refused } from "../refusal";
 import type { Topic } from "./announcements";
 import type { Follower, Hub } from "./hub";
 
@@ -30,7 +30,7 @@ const envelope = z.object({
 
 function parsed<Output>(schema: z.ZodType<Output>, input: unknown) {
   const { data, error } = schema.safeParse(input);
-  if (error) throw malformed(fieldsOf(error, "frame"));
+  if (error) throw refusalOfInput(error, "frame");
   return data;
 }
 
@@ -49,6 +49,7 @@ export function attend(
   hub: Hub,
   handlers: FrameHandlers,
 ) {
+  const isOpen = () => socket.readyState === socket.OPEN;
   const topics = new Set<Topic>();
   const follower: Follower = {
     send: (frame) =>
@@ -58,6 +59,7 @@ export function attend(
   const reply: Reply = (frame) => follower.send(JSON.stringify(frame));
 
   function follow(topic: Topic) {
+    if (!isOpen()) return;
     if (topics.size >= MAX_TOPICS) throw refused("too_many_topics", "Unwatch a topic first");
     topics.add(topic);
     hub.follow(topic, follower);
@@ -82,7 +84,6 @@ export function attend(
   }
 
   async function receive(text: string) {
-    if (socket.readyState !== socket.OPEN) return;
     let id: string | undefined;
     try {
       const { type, data } = parsed(envelope, readJson(text));
@@ -96,7 +97,9 @@ export function attend(
 
   let waiting = 0;
   let received = Promise.resolve();
+  // A frame that arrived in time is acted on even if its sender has left by its turn.
   socket.on("message", (bytes) => {
+    if (!isOpen()) return;
     if (++waiting > MAX_WAITING_FRAMES) return socket.terminate();
     received = received.then(() => receive(bytes.toString())).finally(() => waiting--);
   });

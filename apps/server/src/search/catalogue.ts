@@ -57,15 +57,19 @@ export class Catalogue {
 
     const answer = await work(readTaken);
     latest ??= await queries.readCatalogueVersion(this.db);
-    if (latest <= used) return answer;
+    if (latest === used) return answer;
     await this.catchUp(latest);
     return work(readTaken);
   }
 
-  catchUp(wanted = Infinity) {
+  catchUp(seen?: number) {
     return this.#catchingUp.runExclusive(async () => {
-      if (this.#version >= wanted) return;
-      // To the very end, since a venue that has changed again now stands after `wanted`.
+      if (seen === this.#version) return;
+      const latest = await queries.readCatalogueVersion(this.db);
+      if (latest === this.#version) return;
+      // Versions go back only when a backup is restored.
+      if (latest < this.#version) this.#replace(new Set(this.listings.values()), [], 0);
+      // To the very end, since a venue that has changed again now stands after `latest`.
       let changes: Change[];
       do {
         changes = await queries.readChangesSince(this.db, this.#version, CHANGES_PER_READ);
@@ -80,6 +84,10 @@ export class Catalogue {
     const added = changes.flatMap(({ venue, courts }) =>
       venue && courts.length > 0 ? toListing(venue, courts) : [],
     );
+    this.#replace(gone, added, changes.at(-1)!.version);
+  }
+
+  #replace(gone: Set<Listing>, added: Listing[], version: number) {
     for (const listing of gone) {
       this.listings.delete(listing.id);
       this.text.remove(listing);
@@ -91,6 +99,6 @@ export class Catalogue {
     this.areas.replace(gone, added);
     this.#byName = undefined;
     this.#byPlace = undefined;
-    this.#version = changes.at(-1)!.version;
+    this.#version = version;
   }
 }

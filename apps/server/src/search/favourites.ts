@@ -1,11 +1,12 @@
 import { type Db, notFound, refused, type Viewer } from "../platform";
+import { findVenue } from "../venues";
 import * as queries from "./queries";
 
 /** Every search by their owner reads them all. */
 export const MAX_FAVOURITES = 200;
 
 export async function addFavourite(db: Db, viewer: Viewer, venueId: string) {
-  if (!(await queries.findListedVenue(db, venueId))) throw notFound("Venue");
+  if (!(await findVenue(db, venueId))?.active) throw notFound("Venue");
   const favourites = await queries.readFavourites(db, viewer.id);
   if (favourites.add(venueId).size > MAX_FAVOURITES) {
     throw refused(

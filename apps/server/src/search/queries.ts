@@ -72,14 +72,6 @@ export async function readFavourites(db: Db, userId: string) {
   return new Set(rows.map((row) => row.venue_id));
 }
 
-export const findListedVenue = (db: Db, id: string) =>
-  db
-    .selectFrom("venues")
-    .select("id")
-    .where("id", "=", id)
-    .where("active", "=", true)
-    .executeTakeFirst();
-
 export const insertFavourite = (db: Db, user_id: string, venue_id: string) =>
   db
     .insertInto("favourites")

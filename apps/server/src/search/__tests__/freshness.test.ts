@@ -1,6 +1,6 @@
 import { searchApi } from "@futsal/core";
 import { expect } from "vitest";
-import { TEST_DATABASE_URL } from "../../testing";
+import { openVenue, TEST_DATABASE_URL } from "../../testing";
 import { test } from "../../testing/vitest";
 import { cardsFor, namesFor, stock } from "./stock";
 
@@ -50,3 +50,16 @@ test.runIf(TEST_DATABASE_URL)(
     expect(await namesFor(server.guest)).toEqual(["After", "Quick"]);
   },
 );
+
+test("a venue that a restored backup never had leaves the search", async ({ server }) => {
+  const names = async () =>
+    (await server.guest.call(searchApi.venues)).data.map(({ name }) => name);
+  await openVenue(server, { venue: { name: "Earlier" } });
+  const { venue } = await openVenue(server, { venue: { name: "Later" } });
+  expect(await names()).toEqual(["Earlier", "Later"]);
+
+  await server.db.deleteFrom("courts").where("venue_id", "=", venue.id).execute();
+  await server.db.deleteFrom("venues").where("id", "=", venue.id).execute();
+  await server.db.deleteFrom("venue_versions").where("venue_id", "=", venue.id).execute();
+  expect(await names()).toEqual(["Earlier"]);
+});

@@ -8,6 +8,7 @@ export type { CodeSender } from "./context";
 export { blockedEitherWay, getPresentUser, lockUser } from "./people";
 export { changeUser, insertUser, IS_PRESENT } from "./queries";
 export { identify, signOutEverywhere } from "./sessions";
+export { listSuspended, setSuspended } from "./suspension";
 
 export const authFeature = (auth: AuthContext): Feature => ({
   routes: authRoutes(auth),

@@ -2,7 +2,7 @@ import type { NotificationsContext } from "../notifications";
 import type { Feature } from "../platform";
 import { feedRoutes } from "./routes";
 
-export { anonymiseInFeed, listSuspended, setSuspended } from "./authors";
+export { anonymiseInFeed } from "./anonymising";
 export { addComment } from "./comments";
 export { createPost, setLiked } from "./posts";
 export { listReported, removeReported, restoreReported } from "./reports";

@@ -43,3 +43,10 @@ test("the operator suspends by phone number, however it is typed, and restores b
   expect(await statusForGuests()).toBe(200);
   expect((await run("users", "suspend", "nobody@example.com")).stderr).toContain("User not found");
 });
+
+test("suspending an owner says that their venues are still on sale", async () => {
+  const DATABASE_URL = await newDatabase();
+  const owner = await (await testServerOn(DATABASE_URL)).signUp("owner");
+  const { stdout } = await futsal(["users", "suspend", owner.id], { DATABASE_URL });
+  expect(stdout).toContain("futsal venues unlist");
+});

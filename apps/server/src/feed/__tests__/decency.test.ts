@@ -1,9 +1,10 @@
 import { authApi, commentsApi, peopleApi, postsApi } from "@futsal/core";
 import { describe, expect } from "vitest";
+import { setSuspended } from "../../auth";
 import { transact } from "../../platform";
 import { at, book, openVenue, startTestServer } from "../../testing";
 import { test } from "../../testing/vitest";
-import { anonymiseInFeed, listReported, removeReported, restoreReported, setSuspended } from "..";
+import { anonymiseInFeed, listReported, removeReported, restoreReported } from "..";
 import { comment, commentsOf, feedOf, on, players, uploadPicture, write } from "./fixtures";
 
 const platformOf = ({ db, now }) => ({ db, clock: { now } });

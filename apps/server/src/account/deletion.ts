@@ -58,20 +58,17 @@ export const requestDeletion = (
     });
   });
 
-const claimAccountToPurge = ({ db, now }: Tx) =>
+const accountsToPurge = ({ db, now }: Tx) =>
   db
     .selectFrom("users")
     .select("id")
     .where("deletion_requested_at", "<=", plusHours(now, -PURGE_AFTER_HOURS))
     .orderBy("deletion_requested_at")
-    .limit(1)
-    .forUpdate()
-    .skipLocked()
-    .executeTakeFirst();
+    .forUpdate();
 
 /** Erases once more, for whatever a request under way at the time of the deletion went on to store. */
 export const purgeDeletedAccounts = (platform: Platform) =>
-  forEachDue(platform, claimAccountToPurge, async (tx, { id }) => {
+  forEachDue(platform, accountsToPurge, async (tx, { id }) => {
     await closeVenuesOf(tx, id);
     await eraseTraces(tx, id);
     await tx.db.deleteFrom("users").where("id", "=", id).execute();

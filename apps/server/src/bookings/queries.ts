@@ -36,16 +36,13 @@ export const findAndLockBooking = (tx: Tx, id: string) =>
 
 const lapsesAt = sql<Instant>`coalesce(expires_at, ends_at)`;
 
-export const claimLapsedBooking = (tx: Tx) =>
+export const lapsedBookings = (tx: Tx) =>
   namedBookings(tx.db)
     // Written out, since a parameter would not match the partial index.
     .where(sql<boolean>`status in ('pending', 'confirmed')`)
     .where(lapsesAt, "<=", tx.now)
     .orderBy(lapsesAt)
-    .limit(sql.lit(1))
-    .forNoKeyUpdate("bookings")
-    .skipLocked()
-    .executeTakeFirst();
+    .forNoKeyUpdate("bookings");
 
 export const insertBooking = (db: Db, booking: NewRow<"bookings">) =>
   db.insertInto("bookings").values(booking).execute();

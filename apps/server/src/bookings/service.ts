@@ -17,7 +17,7 @@ import { lockCourtsBeside } from "../venues";
 import { move } from "./changing";
 import type { BookingsContext, StoredBooking } from "./context";
 import { placeBooking, placeWalkIn } from "./placing";
-import { claimLapsedBooking, standingBookingsAt } from "./queries";
+import { lapsedBookings, standingBookingsAt } from "./queries";
 import { readBooking, seenBy } from "./reading";
 import { applyLapse, cancel, lockBooking } from "./transitions";
 
@@ -88,4 +88,4 @@ export async function cancelAllAtVenue(
 
 /** Expires unpaid holds, cancels what was never confirmed, and completes what has been played. */
 export const sweepLapsedBookings = (context: BookingsContext) =>
-  forEachDue(context, claimLapsedBooking, (tx, booking) => applyLapse(context, tx, booking));
+  forEachDue(context, lapsedBookings, (tx, booking) => applyLapse(context, tx, booking));

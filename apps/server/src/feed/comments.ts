@@ -1,6 +1,6 @@
 import { links, type PageQuery } from "@futsal/core";
 import { sql } from "kysely";
-import { type NotificationsContext, notify } from "../notifications";
+import { type NotificationsContext, notify, withdrawNotifications } from "../notifications";
 import {
   type Db,
   mapPage,
@@ -76,6 +76,7 @@ export async function addComment(
     if (!post.author_id || post.author_id === viewer.id) return;
     const title = `${viewer.display_name} commented on your post`;
     await notify(context, tx, {
+      id,
       to: post.author_id,
       about: viewer.id,
       kind: "new_comment",
@@ -93,6 +94,7 @@ export async function addComment(
 export async function eraseComment(tx: Tx, comment: { id: string; post_id: string }) {
   await lockPost(tx, comment.post_id);
   await tx.db.deleteFrom("comments").where("id", "=", comment.id).execute();
+  await withdrawNotifications(tx.db, [comment]);
   await recountComments(tx, comment.post_id);
 }
 

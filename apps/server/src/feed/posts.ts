@@ -1,5 +1,6 @@
 import type { NewPost } from "@futsal/core";
 import { keepImages, releaseImages } from "../images";
+import { withdrawNotifications } from "../notifications";
 import {
   notFound,
   type Platform,
@@ -72,6 +73,8 @@ export async function lockVisiblePost(tx: Tx, viewer: Viewer, id: string) {
 }
 
 export async function erasePost(tx: Tx, id: string) {
+  const comments = tx.db.deleteFrom("comments").where("post_id", "=", id).returning("id");
+  await withdrawNotifications(tx.db, await comments.execute());
   const erased = await tx.db
     .deleteFrom("posts")
     .where("id", "=", id)

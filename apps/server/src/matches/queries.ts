@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import { type Db, type NewRow, notFound, type Row, type RowChange, type Tx } from "../platform";
 
 export type Spot = Row<"match_players">;
@@ -45,24 +44,18 @@ export const holdsOf = ({ db, now }: Tx, playerId: string) =>
     .where("held_until", ">", now)
     .execute();
 
-const nextUnlockedMatch = ({ db }: Tx) =>
+const lockedMatches = ({ db }: Tx) =>
   db
     .selectFrom("matches")
     .innerJoin("bookings", "bookings.id", "matches.booking_id")
     .select("matches.id")
-    .limit(sql.lit(1))
-    .forNoKeyUpdate("bookings")
-    .skipLocked();
+    .forNoKeyUpdate("bookings");
 
-export const claimMatchWithLapsedHold = (tx: Tx) =>
-  nextUnlockedMatch(tx)
+export const matchesWithLapsedHolds = (tx: Tx) =>
+  lockedMatches(tx)
     .innerJoin("match_players", "match_players.match_id", "matches.id")
     .where("held_until", "<=", tx.now)
-    .orderBy("held_until")
-    .executeTakeFirst();
+    .orderBy("held_until");
 
-export const claimMatchToSettle = (tx: Tx) =>
-  nextUnlockedMatch(tx)
-    .where("settle_after", "<", tx.now)
-    .orderBy("settle_after")
-    .executeTakeFirst();
+export const matchesToSettle = (tx: Tx) =>
+  lockedMatches(tx).where("settle_after", "<", tx.now).orderBy("settle_after");

@@ -3,7 +3,7 @@ import type { BookingsContext } from "../bookings";
 import { forEachDue, type RequestKey, transactOnce, type Tx } from "../platform";
 import { openMatch, returnSurplus } from "./hosting";
 import { giveUpSpot, holdSpot } from "./joining";
-import { claimMatchToSettle, claimMatchWithLapsedHold } from "./queries";
+import { matchesToSettle, matchesWithLapsedHolds } from "./queries";
 import { readMatch } from "./reading";
 import { lockMatch } from "./roster";
 
@@ -29,7 +29,7 @@ export const joinMatch = onSpot(holdSpot);
 export const leaveMatch = onSpot(giveUpSpot);
 
 export const sweepLapsedHolds = (context: BookingsContext) =>
-  forEachDue(context, claimMatchWithLapsedHold, (tx, { id }) => lockMatch(context, tx, id));
+  forEachDue(context, matchesWithLapsedHolds, (tx, { id }) => lockMatch(context, tx, id));
 
 export const sweepPlayedMatches = (context: BookingsContext) =>
-  forEachDue(context, claimMatchToSettle, (tx, { id }) => returnSurplus(context, tx, id));
+  forEachDue(context, matchesToSettle, (tx, { id }) => returnSurplus(context, tx, id));

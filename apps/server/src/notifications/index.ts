@@ -4,6 +4,7 @@ import { findNotification, listNotifications } from "./queries";
 import { type NotificationsContext, sendInterruptedPushes } from "./service";
 
 export { createLocalPushSender, type PushSender } from "./push";
+export { withdrawNotifications } from "./queries";
 export { type NotificationsContext, notify } from "./service";
 
 export const notificationsFeature = (context: NotificationsContext): Feature => ({

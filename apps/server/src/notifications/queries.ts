@@ -20,21 +20,24 @@ export async function insertUnlessMuted(db: Db, offered: Row<"notifications">[],
   return offered.filter(({ id }) => stored.has(id));
 }
 
-export const claimUnsentPush = ({ db, now }: Tx) =>
+export const unsentPushes = ({ db, now }: Tx) =>
   db
     .selectFrom("unsent_pushes")
     .innerJoin("notifications", "notifications.id", "notification_id")
     .selectAll("notifications")
     .where("retry_at", "<=", now)
-    .limit(1)
-    .forUpdate("unsent_pushes")
-    .skipLocked()
-    .executeTakeFirst();
+    .forUpdate("unsent_pushes");
 
 export const markPushed = (db: Db, pushed: { id: string }[]) =>
   db
     .deleteFrom("unsent_pushes")
     .where("notification_id", "=", anyOf(pushed.map(({ id }) => id)))
+    .execute();
+
+export const withdrawNotifications = (db: Db, quoted: { id: string }[]) =>
+  db
+    .deleteFrom("notifications")
+    .where("id", "=", anyOf(quoted.map(({ id }) => id)))
     .execute();
 
 const notifications = (db: Db) =>

@@ -1,11 +1,13 @@
 import { type NotificationKind, type NotificationPayload, plusMinutes } from "@futsal/core";
 import { forEachDue, newId, type Platform, type Row, type Tx } from "../platform";
 import type { PushSender } from "./push";
-import { claimUnsentPush, insertUnlessMuted, markPushed } from "./queries";
+import { unsentPushes, insertUnlessMuted, markPushed } from "./queries";
 
 export type NotificationsContext = Platform & { pushSender: PushSender };
 
 type Notice = {
+  /** That of whatever it quotes, if it is to be withdrawn with it. */
+  id?: string;
   to: string;
   /** Whoever the payload names or quotes, so that it goes when their account does. */
   about?: string | null;
@@ -24,9 +26,9 @@ async function push({ pushSender, log }: NotificationsContext, row: Row<"notific
 
 export async function notify(context: NotificationsContext, tx: Tx, ...notices: Notice[]) {
   if (notices.length === 0) return;
-  const offered = notices.map(({ to, about = null, ...content }) => ({
+  const offered = notices.map(({ id = newId(), to, about = null, ...content }) => ({
     ...content,
-    id: newId(),
+    id,
     user_id: to,
     actor_id: about,
     created_at: tx.now,
@@ -44,7 +46,7 @@ export async function notify(context: NotificationsContext, tx: Tx, ...notices: 
 
 /** Hands over the pushes whose process died between the commit and the call. */
 export const sendInterruptedPushes = (context: NotificationsContext) =>
-  forEachDue(context, claimUnsentPush, async (tx, row) => {
+  forEachDue(context, unsentPushes, async (tx, row) => {
     await markPushed(tx.db, [row]);
     tx.afterCommit(async () => void push(context, row));
   });

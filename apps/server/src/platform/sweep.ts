@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { type SelectQueryBuilder, sql } from "kysely";
 import type { Logger } from "pino";
 import { logFailure } from "./database/outage";
-import { transact, type Tx } from "./database/transaction";
+import { commit, type Tx } from "./database/transaction";
 import type { Platform } from "./feature";
 
 const SWEEP_EVERY_MS = 5000;
@@ -17,20 +18,34 @@ export async function runChores(chores: Chore[], log: Logger) {
   }
 }
 
-/** Handles due rows, each in a transaction of its own. `claimNext` locks one with SKIP LOCKED. */
-export async function forEachDue<Due>(
+/**
+ * Handles the rows that `lockDue` selects and locks, each in a transaction of its own. Neither a
+ * row that fails nor a slow call after a commit holds up the rows behind it.
+ */
+export async function forEachDue<DB, Table extends keyof DB, Due extends { id: string }>(
   platform: Platform,
-  claimNext: (tx: Tx) => Promise<Due | undefined>,
+  lockDue: (tx: Tx) => SelectQueryBuilder<DB, Table, Due>,
   handle: (tx: Tx, due: Due) => Promise<unknown>,
 ) {
-  for (let handled = 0; handled < MAX_ROWS_PER_SWEEP; handled++) {
-    const found = await transact(platform, async (tx) => {
-      const due = await claimNext(tx);
-      if (due) await handle(tx, due);
-      return due;
-    });
-    if (!found) return;
+  const calls: Promise<unknown>[] = [];
+  let failures = 0;
+  for (let turn = 0; turn < MAX_ROWS_PER_SWEEP; turn++) {
+    let due: Due | undefined;
+    try {
+      const { afterwards } = await commit(platform, async (tx) => {
+        const next = lockDue(tx).skipLocked().offset(failures).limit(sql.lit(1));
+        due = (await next.executeTakeFirst()) as Due | undefined;
+        if (due) await handle(tx, due);
+      });
+      calls.push(afterwards);
+    } catch (err) {
+      if (!due) throw err;
+      logFailure(platform.log.child({ row: due.id }), err, "the sweep passed over a row");
+      failures += 1;
+    }
+    if (!due) break;
   }
+  await Promise.all(calls);
 }
 
 /** Sweeps now and every few seconds. The function returned stops that, once a sweep has ended. */

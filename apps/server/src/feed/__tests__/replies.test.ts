@@ -68,3 +68,17 @@ test("only its own author deletes a comment", async ({ server }) => {
   expect((await author.attempt(commentsApi.remove, on(reply))).status).toBe(404);
   expect(await commentsOf(author, post)).toHaveLength(1);
 });
+
+test("a comment's notification goes with the comment, or with its post", async ({ server }) => {
+  const [author, reader] = await players(server, 2);
+  const post = await write(author);
+  const regretted = await comment(reader, post, "You cannot even pass");
+  await comment(reader, post, "Sorry");
+  const quoted = async () =>
+    (await author.call(notificationsApi.list)).data.map(({ payload }) => payload.body);
+
+  await reader.call(commentsApi.remove, on(regretted));
+  expect(await quoted()).toEqual(["Sorry"]);
+  await author.call(postsApi.remove, on(post));
+  expect(await quoted()).toEqual([]);
+});

@@ -14,10 +14,11 @@ export type Tx = {
   afterCommit(task: () => Promise<void>): void;
 };
 
-export async function transact<Result>(
+/** Resolves at the commit. `afterwards` resolves once the tasks that follow it have ended. */
+export async function commit<Result>(
   { db, clock, log }: Platform,
   work: (tx: Tx) => Promise<Result>,
-): Promise<Result> {
+) {
   const announcements: Announcement[] = [];
   const tasks: (() => Promise<void>)[] = [];
 
@@ -34,10 +35,17 @@ export async function transact<Result>(
   // Services join a transaction that is already open, so many can commit as one.
   const result = await (db.isTransaction ? run(db) : db.transaction().execute(run));
 
-  await Promise.all(
+  const afterwards = Promise.all(
     tasks.map((task) =>
       task().catch((err) => logFailure(log, err, "a task after a commit failed")),
     ),
   );
+  return { result, afterwards };
+}
+
+/** Runs `work` in a transaction, and then the tasks that it left for after the commit. */
+export async function transact<Result>(platform: Platform, work: (tx: Tx) => Promise<Result>) {
+  const { result, afterwards } = await commit(platform, work);
+  await afterwards;
   return result;
 }

@@ -1,6 +1,7 @@
 import { imagesApi, links, venuesApi } from "@futsal/core";
 import sharp from "sharp";
-import { expect, expectAccessible, test, type TestClient } from "../support";
+import { at, book, expect, expectAccessible, openVenue, test, type TestClient } from "../support";
+import { cell, expectConfirmed, gridOf } from "../support/booking";
 import { button, card, filterBy, openTown } from "./town";
 
 async function uploadPhoto(owner: TestClient, background: string) {
@@ -36,6 +37,34 @@ test("a venue opens on the day and hour searched for, and tells all about itself
   await expect(wantedHour).toBeInViewport();
   await wantedHour.click();
   await expect(page.getByRole("dialog")).toContainText("Sat 6 Feb");
+});
+
+test("a player's own hours are marked in the grid, and lead to the ticket", async ({
+  server,
+  openAs,
+}) => {
+  const { court } = await openVenue(server);
+  const player = await server.signUp("player");
+  await book(player, court, { hours: 2 });
+  await book(await server.signUp("player"), court, { starts_at: at(18, 2) });
+  const page = await openAs(player, gridOf(court));
+
+  await expect(cell(page, "7 pm")).toContainText("Yours");
+  await expect(cell(page, "6 pm")).toContainText("Booked");
+  await cell(page, "8 pm").click();
+  await expectConfirmed(page);
+});
+
+test("a venue's own heart and the one on its card agree", async ({ server, openAs }) => {
+  const { venue } = (await openTown(server)).himal;
+  const page = await openAs(await server.signUp("player"), links.venue(venue.id));
+
+  await button(page, "Add to favourites").click();
+  await expect(page.getByText("Pinned to the top of your list")).toBeVisible();
+  await page.reload();
+  await expect(button(page, "Remove from favourites")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(card(page, "Himal Arena").getByLabel("Remove from favourites")).toBeVisible();
 });
 
 test("a photo opens full screen, with the others beside it", async ({ server, openAs }) => {

@@ -1,6 +1,7 @@
+import { isStanding } from "@futsal/core";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { queryClient, useFrame, useOnReconnect, useRefetchOnFocus } from "@/api";
+import { itemsOf, queryClient, useFrame, useOnReconnect, useRefetchOnFocus } from "@/api";
 import { useServerInfo, useUser } from "@/auth";
 import { serverNow, useServerNow } from "@/lib/clock";
 import { bookingListQueries, bookingQuery, refreshBookings, usualSlotQuery } from "./api";
@@ -26,6 +27,9 @@ export function useBooking(id: string) {
 
 export const useUpcomingBookings = () =>
   useInfiniteQuery({ ...bookingListQueries.upcoming, enabled: useIsPlayer() });
+
+/** The player's games that are still on, soonest first. */
+export const useComingGames = () => itemsOf(useUpcomingBookings().data).filter(isStanding);
 
 const refreshUsualSlot = () => queryClient.invalidateQueries(usualSlotQuery);
 

@@ -9,5 +9,5 @@ export { NextGame } from "./components/list/next-game";
 export { MoveScreen } from "./components/plans/move-screen";
 export { RepeatScreen } from "./components/plans/repeat-screen";
 export { BookingStatusBadge } from "./components/status-badge";
-export { useBooking, useLiveBookings } from "./hooks";
+export { useBooking, useComingGames, useLiveBookings } from "./hooks";
 export { gameLabel, whenLabel } from "./labels";

@@ -2,13 +2,13 @@ import { distanceLabel, nprLabel, type VenueCard } from "@futsal/core";
 import { LinearGradient } from "expo-linear-gradient";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
-import { Card, Ground, IconButton, Skeleton, Text } from "@/components/ui";
+import { Card, Ground, Skeleton, Text } from "@/components/ui";
 import { PictureView } from "@/images";
 import { palette } from "@/theme";
 import { openVenue } from "@/venues";
 import { browsedIn, type Filters } from "../filters";
-import { useSetFavourite } from "../hooks";
 import { DayTag, FreeTimes } from "./free-times";
+import { Heart } from "./heart";
 
 /** Dark enough under the words for a white photo. */
 const SHADE = ["transparent", palette.scrim, palette.night] as const;
@@ -53,21 +53,6 @@ function Caption({ venue }: { venue: VenueCard }) {
   );
 }
 
-function Heart({ venue: { id, favourite } }: { venue: VenueCard }) {
-  const setFavourite = useSetFavourite();
-  return (
-    <Ground tone="dark" className="absolute right-2 top-2 rounded-full bg-scrim">
-      <IconButton
-        variant="plain"
-        icon={favourite ? "heart" : "heart-outline"}
-        tone={favourite ? "action" : "ink"}
-        label={favourite ? "Remove from favourites" : "Add to favourites"}
-        onPress={() => setFavourite({ id, favourite: !favourite })}
-      />
-    </Ground>
-  );
-}
-
 type ResultCardProps = { venue: VenueCard; filters: Filters };
 
 export function ResultCard({ venue, filters }: ResultCardProps) {
@@ -88,7 +73,9 @@ export function ResultCard({ venue, filters }: ResultCardProps) {
         <Caption venue={venue} />
       </Pressable>
       <FreeTimes venue={venue} onMore={open} />
-      <Heart venue={venue} />
+      <Ground tone="dark" className="absolute right-2 top-2 rounded-full bg-scrim">
+        <Heart id={venue.id} favourite={venue.favourite} />
+      </Ground>
     </Card>
   );
 }

@@ -1,11 +1,10 @@
-import { type Booking, isStanding, links, nprLabel } from "@futsal/core";
+import { type Booking, links, nprLabel } from "@futsal/core";
 import { router } from "expo-router";
 import { Pressable, View } from "react-native";
-import { itemsOf } from "@/api";
 import { Ground, Icon, Pinstripes, Text } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
 import { type Offer, openCheckout } from "@/venues";
-import { useUpcomingBookings, useUsualSlot } from "../../hooks";
+import { useComingGames, useUsualSlot } from "../../hooks";
 import { whenLabel } from "../../labels";
 import { periodWanted } from "../../orders";
 import { BookingStatusBadge } from "../status-badge";
@@ -66,7 +65,7 @@ type NextGameProps = { className?: string };
 
 /** Home's shortcuts for a regular: the next ticket, and the next free turn of the usual slot. */
 export function NextGame({ className = "" }: NextGameProps) {
-  const game = itemsOf(useUpcomingBookings().data).find(isStanding);
+  const [game] = useComingGames();
   const usual = useUsualSlot();
   const hasNotices = useHasPurchaseNotices();
   if (!game && !usual && !hasNotices) return null;

@@ -29,7 +29,7 @@ function MovePicker({ booking, venue }: Plan) {
         slot={{ ...slot, ...fit }}
         courtName={court.name}
         state={isCurrent ? "yours" : fit ? "free" : obstacle}
-        onPress={() => setTarget(fit)}
+        onPress={isCurrent ? undefined : () => setTarget(fit)}
       />
     );
   }

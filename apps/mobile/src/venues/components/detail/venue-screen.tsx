@@ -1,6 +1,6 @@
-import { countLabel, type Venue } from "@futsal/core";
+import { type Booking, countLabel, type Venue } from "@futsal/core";
 import { router } from "expo-router";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { isRefusal, useRefetchOnFocus } from "@/api";
 import {
@@ -26,17 +26,23 @@ const TABS = [
   { value: "refunds", label: "Refunds" },
 ] as const;
 
-type VenueTabsProps = Browsed & { venue: Venue; onRefresh: () => unknown };
+/** What later features know about the visitor. */
+type Personal = { ownGames?: Booking[]; heart?: ReactNode };
 
-function VenueTabs({ venue, onRefresh, ...browsed }: VenueTabsProps) {
+type VenueTabsProps = Browsed & Personal & { venue: Venue; onRefresh: () => unknown };
+
+function VenueTabs({ venue, onRefresh, heart, ...slots }: VenueTabsProps) {
   const [tab, setTab] = useState<(typeof TABS)[number]["value"]>("slots");
   return (
     <>
       <PhotoStrip pictures={venue.pictures} />
-      <UnderlineTabs options={TABS} value={tab} onChange={setTab} className="mx-5" />
+      <View className="mx-5 flex-row">
+        <UnderlineTabs options={TABS} value={tab} onChange={setTab} className="flex-1" />
+        <View className="justify-center border-b border-line">{heart}</View>
+      </View>
       {/* The grid stays mounted, so that reading the policy does not lose the chosen day. */}
       <View className={tab === "slots" ? "flex-1" : "hidden"}>
-        <SlotsTab venue={venue} {...browsed} />
+        <SlotsTab venue={venue} {...slots} />
       </View>
       {tab !== "slots" && (
         <ScreenScroll key={tab} onRefresh={onRefresh}>
@@ -60,9 +66,9 @@ function VenueGone() {
   );
 }
 
-type VenueScreenProps = Browsed & { id: string };
+type VenueScreenProps = Browsed & Personal & { id: string };
 
-export function VenueScreen({ id, ...browsed }: VenueScreenProps) {
+export function VenueScreen({ id, ...tabs }: VenueScreenProps) {
   const query = useVenue(id);
   useRefetchOnFocus(query.refetch);
   const { data, error } = query;
@@ -86,7 +92,7 @@ export function VenueScreen({ id, ...browsed }: VenueScreenProps) {
           </>
         }
       >
-        {(venue) => <VenueTabs venue={venue} onRefresh={query.refetch} {...browsed} />}
+        {(venue) => <VenueTabs venue={venue} onRefresh={query.refetch} {...tabs} />}
       </QueryView>
     </DetailScreen>
   );

@@ -34,7 +34,8 @@ type SlotCellProps = {
   courtName: string;
   /** Says more than the slot's own state, as when choosing where to move a booking. */
   state?: Slot["state"] | "yours" | "tooShort";
-  onPress: () => void;
+  /** Called for a free hour, or one of the player's own. */
+  onPress?: () => void;
 };
 
 export function SlotCell({ slot, courtName, state = slot.state, onPress }: SlotCellProps) {
@@ -46,7 +47,7 @@ export function SlotCell({ slot, courtName, state = slot.state, onPress }: SlotC
     <Pressable
       role="button"
       aria-label={facts.filter(Boolean).join(", ")}
-      disabled={!free}
+      disabled={!onPress || !(free || state === "yours")}
       onPress={onPress}
       className={`flex-1 items-center justify-center rounded-control active:opacity-60 ${box}`}
     >

@@ -42,6 +42,7 @@ export function ContactStep({ typedBefore, onSent }: ContactStepProps) {
 
   return (
     <>
+      {server?.mode === "demo" && <SampleAccounts accounts={server.sample_accounts} />}
       <StepHeading
         title="Where shall we send your code?"
         message={`New here or coming back, a ${SIGN_IN_CODE_DIGITS}-digit code signs you in. There is no password.`}
@@ -57,7 +58,6 @@ export function ContactStep({ typedBefore, onSent }: ContactStepProps) {
       />
       <FieldError message={errors.root?.message} />
       <Button label="Send code" busy={isSubmitting} onPress={submit} />
-      {server?.mode === "demo" && <SampleAccounts accounts={server.sample_accounts} />}
     </>
   );
 }

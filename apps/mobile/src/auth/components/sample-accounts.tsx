@@ -11,7 +11,7 @@ export function SampleAccounts({ accounts }: SampleAccountsProps) {
     <>
       <Notice message="This is a demo. Codes appear on screen, and no real money moves." />
       {accounts.length > 0 && (
-        <RowGroup title="Or try it with one tap">
+        <RowGroup title="Try it with one tap">
           {accounts.map(({ contact, display_name, role }) => (
             <Row
               key={contact}

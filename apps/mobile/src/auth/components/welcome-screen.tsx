@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Polygon } from "react-native-svg";
 import { Button, FadeDown, Pinstripes, Text, Wordmark } from "@/components/ui";
 import { palette } from "@/theme";
+import { useServerInfo } from "../hooks";
 import { enterAsGuest } from "../session";
 import { SlotIllustration } from "./slot-illustration";
 
@@ -22,6 +23,7 @@ function DiagonalCut() {
 export function WelcomeScreen() {
   const { top, bottom } = useSafeAreaInsets();
   const hasRoom = useWindowDimensions().height - top - bottom >= HEIGHT_WITH_ILLUSTRATION;
+  const hasSampleAccounts = Boolean(useServerInfo().data?.sample_accounts.length);
   return (
     <View className="flex-1 bg-ground">
       <ScrollView bounces={false} tabIndex={0} contentContainerClassName="grow">
@@ -49,7 +51,10 @@ export function WelcomeScreen() {
         </View>
       </ScrollView>
       <View className="gap-2 px-5 pt-5" style={{ paddingBottom: bottom + 20 }}>
-        <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
+        <Button
+          label={hasSampleAccounts ? "Sign in or try the demo" : "Sign in"}
+          onPress={() => router.navigate("/sign-in")}
+        />
         <Button label="Browse venues" variant="secondary" onPress={enterAsGuest} />
       </View>
     </View>

@@ -54,7 +54,7 @@ test("a link opens on first launch, and an action resumes after sign-in", async 
 
 test("a link that leads nowhere offers a way on", async ({ openAs }) => {
   const page = await openAs("guest", "/no/such/page");
-  await page.getByRole("button", { name: "Find a court" }).click();
+  await page.getByRole("button", { name: "Go back" }).click();
   await expect(page.getByRole("button", { name: "Search venues" })).toBeVisible();
 });
 

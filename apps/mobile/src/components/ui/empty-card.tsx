@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { errorMessage } from "@/api/request-error";
+import { errorMessage, isRefusal } from "@/api/request-error";
+import { goBack } from "./back-button";
 import { type BadgeTone, TINTS } from "./badge";
 import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
@@ -48,9 +49,26 @@ export function EmptyCard({
   );
 }
 
+export function DeadLinkCard({ reason = "Part of it may have been cut off when it was shared." }) {
+  return (
+    <EmptyCard
+      icon="compass-outline"
+      title="This link leads nowhere"
+      message={reason}
+      action={{ label: "Go back", onPress: goBack }}
+    />
+  );
+}
+
 type ErrorCardProps = { error: unknown; onRetry: () => void };
 
 export function ErrorCard({ error, onRetry }: ErrorCardProps) {
+  // Asking again cannot mend a malformed id, or bring back what is gone.
+  if (isRefusal(error)) {
+    if (Object.keys(error.fields ?? {}).some((name) => /(^|_)id$/.test(name)))
+      return <DeadLinkCard />;
+    if (error.code === "not_found") return <DeadLinkCard reason={error.message} />;
+  }
   return (
     <View role="alert">
       <EmptyCard

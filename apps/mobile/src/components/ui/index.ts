@@ -9,7 +9,7 @@ export { ConfirmSheet } from "./confirm-sheet";
 export { DateField, DateStepper } from "./date-controls";
 export { DatePicker } from "./date-picker";
 export { DiscardGuard } from "./discard-guard";
-export { EmptyCard, ErrorCard } from "./empty-card";
+export { DeadLinkCard, EmptyCard, ErrorCard } from "./empty-card";
 export { Field, FieldError, RequestFailure } from "./field";
 export { FormChips, FormSwitchRow, FormTextBox } from "./form-controls";
 export { FormSheet } from "./form-sheet";

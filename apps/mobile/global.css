@@ -7,3 +7,13 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* The browser's splash screen, while the script comes over a slow connection. */
+#root:empty {
+  @apply items-center justify-center bg-night text-gold-500;
+}
+
+#root:empty::after {
+  content: "Opening Futsal…";
+  font: 600 15px system-ui;
+}

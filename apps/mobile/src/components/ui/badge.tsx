@@ -13,16 +13,22 @@ export const TINTS = {
 } satisfies Record<string, { box: string; tone: Tone }>;
 export type BadgeTone = keyof typeof TINTS;
 
-type BadgeProps = { label: string; tone?: BadgeTone; icon?: IconName };
+type BadgeProps = { label: string; tone?: BadgeTone; icon?: IconName; lines?: number };
 
-export function Badge({ label, tone = "neutral", icon }: BadgeProps) {
+export function Badge({ label, tone = "neutral", icon, lines }: BadgeProps) {
   const look = TINTS[tone];
   return (
     <View className="flex-row items-center">
       <View className={`shrink flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${look.box}`}>
         {tone === "live" && <LiveDot />}
         {icon && <Icon name={icon} size={13} tone={look.tone} />}
-        <Text variant="caption" weight="bold" tone={look.tone} className="shrink">
+        <Text
+          variant="caption"
+          weight="bold"
+          tone={look.tone}
+          numberOfLines={lines}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

@@ -21,7 +21,7 @@ export function Segments<const Value>({
             aria-label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-1 active:opacity-70"
+            className="min-h-11 min-w-11 shrink grow p-1 active:opacity-70"
           >
             <View
               className={`grow flex-row items-center justify-center gap-1.5 rounded-[10px] px-1 ${selected ? "bg-action" : "bg-transparent"}`}

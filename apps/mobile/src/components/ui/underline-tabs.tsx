@@ -18,7 +18,7 @@ export function UnderlineTabs<const Value>({
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className={`-mb-px min-h-12 flex-1 items-center justify-center border-b-[3px] active:opacity-70 ${selected ? "border-action" : "border-transparent"}`}
+            className={`-mb-px min-h-12 shrink grow items-center justify-center border-b-[3px] active:opacity-70 ${selected ? "border-action" : "border-transparent"}`}
           >
             <Text weight="bold" tone={selected ? "action" : "muted"} numberOfLines={1}>
               {option.label}

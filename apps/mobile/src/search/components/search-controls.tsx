@@ -55,7 +55,7 @@ export function SearchControls({ search, view, onViewChange }: SearchControlsPro
           onClear={() => changeFilters({ date: undefined })}
           className="flex-1"
         />
-        <Segments options={VIEWS} value={view} onChange={onViewChange} className="w-[35%]" />
+        <Segments options={VIEWS} value={view} onChange={onViewChange} className="min-w-[35%]" />
       </View>
       <View className="flex-row items-center gap-2 pl-5">
         <IconButton

@@ -27,7 +27,7 @@ function Tags({ post: { kind, author_venue } }: { post: Post }) {
           onPress={() => openVenue(author_venue.id)}
           className="-my-2.5 min-h-11 max-w-full justify-center active:opacity-60"
         >
-          <Badge tone="success" icon="storefront" label={`Runs ${author_venue.name}`} />
+          <Badge tone="success" icon="storefront" lines={1} label={`Runs ${author_venue.name}`} />
         </Pressable>
       )}
       {kind && <Badge {...KIND_FACES[kind]} />}

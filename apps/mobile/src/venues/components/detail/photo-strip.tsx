@@ -1,12 +1,17 @@
 import type { Picture } from "@futsal/core";
 import { useState } from "react";
-import { Pressable, ScrollView } from "react-native";
+import { Pressable, ScrollView, useWindowDimensions } from "react-native";
 import { PictureGallery, PictureView } from "@/images";
+
+/** On a shorter screen, or with large text, the photos give up a row to the grid of hours. */
+const ROOMY_HEIGHT = 700;
 
 type PhotoStripProps = { pictures: Picture[] };
 
 export function PhotoStrip({ pictures }: PhotoStripProps) {
   const [opened, setOpened] = useState<number>();
+  const { height, fontScale } = useWindowDimensions();
+  const size = height / fontScale < ROOMY_HEIGHT ? "h-14" : "h-24";
   if (pictures.length === 0) return null;
   return (
     <>
@@ -24,7 +29,7 @@ export function PhotoStrip({ pictures }: PhotoStripProps) {
             onPress={() => setOpened(index)}
             className={`grow active:opacity-70 ${index === 0 ? "w-44" : "w-28"}`}
           >
-            <PictureView cover picture={picture} className="h-24 rounded-control" />
+            <PictureView cover picture={picture} className={`rounded-control ${size}`} />
           </Pressable>
         ))}
       </ScrollView>

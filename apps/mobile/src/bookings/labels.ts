@@ -60,7 +60,7 @@ export function refundSentence(booking: Refundable, now: Instant) {
     const deadline = `before ${deadlineLabel(before, now)}`;
     if (refund_npr === paid) return `Full refund ${deadline}`;
     if (refund_npr > 0) return `${nprLabel(refund_npr)} ${index === 0 ? "back " : ""}${deadline}`;
-    return index === 0 ? "No refund if you cancel, this close to the game" : "nothing after that";
+    return index === 0 ? "No refund if you cancel this close to the game" : "nothing after that";
   });
   return `${parts.join("; ")}.`;
 }

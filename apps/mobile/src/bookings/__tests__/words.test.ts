@@ -11,7 +11,7 @@ test.each([
     "Full refund before Fri 5 Feb 7:00 am; NPR 300 before Sat 6 Feb 1:00 am; nothing after that.",
   ],
   [2000, 24, "NPR 1700 back before Sat 1:00 am; NPR 1400 before Sat 7:00 am."],
-  [600, 6, "No refund if you cancel, this close to the game."],
+  [600, 6, "No refund if you cancel this close to the game."],
   [0, 2, "Free to cancel until the game starts."],
 ])("NPR %i paid, %i hours before Saturday 7 am: %s", (paid_npr, hoursAhead, sentence) => {
   const booking = aBooking({ paid_npr, ...periodOf(at(7), 1) });

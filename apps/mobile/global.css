@@ -17,3 +17,9 @@
   content: "Opening Futsal…";
   font: 600 15px system-ui;
 }
+
+/* Tailwind's reset turns an empty box, and so its caret, a grey with too little contrast. */
+input:placeholder-shown,
+textarea:placeholder-shown {
+  @apply text-muted;
+}

@@ -1,7 +1,6 @@
 import { gameTimeLabel, links, type Period, periodOf, type SlotAlert } from "@futsal/core";
 import { type NotificationsContext, notify } from "../notifications";
 import {
-  newId,
   type Platform,
   type Quota,
   type RequestKey,

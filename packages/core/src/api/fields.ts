@@ -85,12 +85,10 @@ export const instant = z
   .transform(toInstant);
 
 export const hourStart = instant.pipe(
-  z
-    .string()
-    .refine((time) => time === startOfNepalHour(time), {
-      ...AS_RULE,
-      error: "Choose a whole hour in Nepal time; 18:00 is 12:15Z",
-    }),
+  z.string().refine((time) => time === startOfNepalHour(time), {
+    ...AS_RULE,
+    error: "Choose a whole hour in Nepal time; 18:00 is 12:15Z",
+  }),
 );
 
 export const latitude = z.number("Place the pin on the map").min(-90).max(90);

@@ -1,12 +1,13 @@
 // Checks what can be checked of the phone builds without an SDK: their projects and their bundles.
 import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
-import { cp, mkdir, readFile, rm } from "node:fs/promises";
+import { cp, mkdir, readFile, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { announce, inRepo, startExpo, succeeded } from "./commands";
 
 const APP_ID = "np.example.check";
 const MAPS_KEY = "maps-key-from-the-environment";
+const MAX_ANDROID_BYTES = 10_000_000;
 
 // Prebuild rewrites its project, so it runs on a copy, placed where it finds the same modules.
 const copy = inRepo("apps/mobile/.expo/check");
@@ -48,6 +49,19 @@ async function checkIos() {
   assert.ok(existsSync(path.join(copy, icon)), "iOS has no icon");
 }
 
+/** The bytecode and every asset that it names. */
+async function checkAndroidSize() {
+  type Export = { bundle: string; assets: { path: string }[] };
+  const { bundle, assets }: Export = JSON.parse(await read("bundles/metadata.json")).fileMetadata
+    .android;
+  let bytes = 0;
+  for (const file of new Set([bundle, ...assets.map((asset) => asset.path)])) {
+    bytes += (await stat(path.join(copy, "bundles", file))).size;
+  }
+  announce(`Android's bytecode and assets weigh ${(bytes / 1e6).toFixed(2)} MB`);
+  assert.ok(bytes <= MAX_ANDROID_BYTES, `The limit is ${MAX_ANDROID_BYTES / 1e6} MB`);
+}
+
 const env = {
   FUTSAL_APP_ID: APP_ID,
   GOOGLE_MAPS_API_KEY: MAPS_KEY,
@@ -66,11 +80,14 @@ try {
 
   announce("Bundling the app for Android and iOS");
   // Hermes has no compiler for Linux on Arm.
-  const options = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+  const hasBytecode = process.platform !== "linux" || process.arch === "x64";
+  const options = hasBytecode ? [] : ["--no-bytecode"];
   const output = ["--output-dir", path.join(copy, "bundles")];
   await succeeded(
     startExpo(["export", "-p", "android", "-p", "ios", ...output, ...options], { env }),
   );
+  if (hasBytecode) await checkAndroidSize();
+  else announce("Without bytecode, Android's size is not checked");
 } finally {
   await rm(copy, { recursive: true, force: true });
 }

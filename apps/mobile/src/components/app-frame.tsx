@@ -1,15 +1,13 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { queryClient } from "@/api";
-import { PhoneColumn, Toasts } from "./ui";
+import { GestureRoot, KeyboardProvider, PhoneColumn, Toasts } from "./ui";
 
 /** What every screen stands in. expo-router adds the safe area's provider around it. */
 export function AppFrame({ children }: PropsWithChildren) {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
@@ -19,6 +17,6 @@ export function AppFrame({ children }: PropsWithChildren) {
           </PhoneColumn>
         </QueryClientProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

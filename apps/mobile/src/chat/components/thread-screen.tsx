@@ -1,9 +1,8 @@
 import { links } from "@futsal/core";
 import { router } from "expo-router";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SignedInOnly, useUser } from "@/auth";
-import { IconButton, ListScreen } from "@/components/ui";
+import { IconButton, KeyboardAvoidingView, ListScreen } from "@/components/ui";
 import { useConversation } from "../hooks";
 import { MessageBox } from "./message-box";
 import { Thread } from "./thread";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Icon, type IconName } from "./icon";
-import { LiveDot } from "./motion";
+import { LiveDot } from "./moving-parts";
 import { Text, type Tone } from "./text";
 
 export const TINTS = {

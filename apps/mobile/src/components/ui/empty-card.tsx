@@ -5,7 +5,7 @@ import { goBack } from "./back-button";
 import { type BadgeTone, TINTS } from "./badge";
 import { Button } from "./button";
 import { Icon, type IconName } from "./icon";
-import { FadeDown } from "./motion";
+import { FadeDown } from "./moving-parts";
 import { Text } from "./text";
 
 type EmptyCardProps = {

@@ -24,18 +24,10 @@ const MOTIONS = {
   },
 } satisfies Record<string, CSSAnimationProperties>;
 
-type MotionProps = Omit<ViewProps, "style"> & { kind: keyof typeof MOTIONS; delay?: number };
+export type MotionProps = Omit<ViewProps, "style"> & { kind: keyof typeof MOTIONS; delay?: number };
 
 /** A View that moves, unless the user has asked for reduced motion. */
 export function Motion({ kind, delay = 0, ...view }: MotionProps) {
   if (useReducedMotion()) return <View {...view} />;
   return <AnimatedView {...view} style={{ ...MOTIONS[kind], animationDelay: delay }} />;
-}
-
-export function FadeDown(props: Omit<MotionProps, "kind">) {
-  return <Motion kind="fade-down" {...props} />;
-}
-
-export function LiveDot() {
-  return <Motion kind="pulse" className="h-2 w-2 rounded-full bg-danger" />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView } from "./keyboard";
 import { useBottomInset } from "./use-bottom-inset";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 

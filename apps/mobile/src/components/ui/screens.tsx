@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Ground } from "./ground";
+import { KeyboardStickyView } from "./keyboard";
 import { OfflineNotice, type OfflineNoticeProps } from "./offline-notice";
 import { Pinstripes } from "./pinstripes";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";

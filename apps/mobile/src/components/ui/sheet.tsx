@@ -1,11 +1,11 @@
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useState } from "react";
 import { Keyboard, Modal, Pressable, ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "./back-button";
 import { Ground } from "./ground";
 import { IconButton } from "./icon-button";
+import { KeyboardAvoidingView } from "./keyboard";
 import { Motion } from "./motion";
 import { Text } from "./text";
 import { ToastOverSheet } from "./toasts";

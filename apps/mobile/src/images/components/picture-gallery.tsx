@@ -1,11 +1,15 @@
 import { listSizeUrl, type Picture } from "@futsal/core";
 import { Image } from "expo-image";
-import { useRef, useState } from "react";
+import { type ComponentProps, useRef, useState } from "react";
 import { Modal, StyleSheet, View } from "react-native";
-import Gallery, { type GalleryRef, type RenderItemInfo } from "react-native-awesome-gallery";
+import type { default as Pager, GalleryRef, RenderItemInfo } from "react-native-awesome-gallery";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { absoluteUrl } from "@/api";
-import { Ground, IconButton, Text } from "@/components/ui";
+import { Ground, IconButton, Text, withGestures } from "@/components/ui";
+
+const Gallery = withGestures<ComponentProps<typeof Pager<Picture>>>(({ kit, ...pages }) => (
+  <kit.Gallery {...pages} />
+));
 
 /** The list size is on the device already, and stands in while the full size loads. */
 const renderPage = ({ item, index, setImageDimensions }: RenderItemInfo<Picture>) => (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { type GestureProps, withGestures } from "@/components/ui";
 import { type Crowd, PIN_ROOM } from "./crowds";
 import type { MapLayerProps, MapPin } from "./map-layer";
 import { crowdLabel, PinFace } from "./pin-face";
@@ -9,9 +9,10 @@ import { draggedBy, isInSight, type Pixel, pixelOf, pointAt, zoomedBy } from "./
 
 const UNMOVED: Pixel = { x: 0, y: 0 };
 
-type PlanPinProps = MapLayerProps & { crowd: Crowd<MapPin> };
+type PlanPinProps = MapLayerProps & GestureProps & { crowd: Crowd<MapPin> };
 
-function PlanPin({ view, crowd, chosenId, onCrowdPress, onPinMove }: PlanPinProps) {
+function PlanPin({ view, crowd, chosenId, onCrowdPress, onPinMove, kit }: PlanPinProps) {
+  const { Gesture, GestureDetector } = kit;
   const [dragged, setDragged] = useState(UNMOVED);
   const at = pixelOf(view, crowd.lead);
   const drag = Gesture.Pan()
@@ -43,8 +44,8 @@ function PlanPin({ view, crowd, chosenId, onCrowdPress, onPinMove }: PlanPinProp
   );
 }
 
-/** The pins on a drawn plan of the areas, for wherever there is no street map. */
-export function PlanMap(props: MapLayerProps) {
+function Plan(props: MapLayerProps & GestureProps) {
+  const { Gesture, GestureDetector } = props.kit;
   const { view, crowds, here, onMove, onGroundPress } = props;
   const inSight = crowds.filter(({ lead }) => isInSight(view, lead));
 
@@ -73,3 +74,6 @@ export function PlanMap(props: MapLayerProps) {
     </GestureDetector>
   );
 }
+
+/** The pins on a drawn plan of the areas, for wherever there is no street map. */
+export const PlanMap = withGestures<MapLayerProps>(Plan);

@@ -1,0 +1,1 @@
+export type GestureProps = { kit: typeof import("./kit") };

@@ -41,6 +41,15 @@ export function freeSlotOn(
 const courtOf = (grid: DayGrid, wanted: WantedHours) =>
   grid.courts.find(({ id }) => id === wanted.court_id);
 
+/** Runs one day's grid on into the next, for a venue that does not close between them. */
+export const continuedBy = (grid: DayGrid, next: DayGrid): DayGrid => ({
+  ...grid,
+  courts: grid.courts.map((court) => ({
+    ...court,
+    slots: court.slots.concat(next.courts.find(({ id }) => id === court.id)?.slots ?? []),
+  })),
+});
+
 export function longestStay(grid: DayGrid, wanted: WantedHours) {
   const court = courtOf(grid, wanted);
   return court ? freeRun(court, wanted.starts_at, MAX_BOOKING_HOURS).length : 0;

@@ -1,12 +1,31 @@
-import { links, listingDateOf, nepalDateOf, problemWithHours } from "@futsal/core";
+import {
+  links,
+  listingDateOf,
+  MAX_BOOKING_HOURS,
+  type NepalDate,
+  nepalDateOf,
+  plusDays,
+  plusHours,
+  problemWithHours,
+  type Venue,
+} from "@futsal/core";
 import { useQuery } from "@tanstack/react-query";
 import { isRefusal } from "@/api";
 import { useServerNow } from "@/lib/clock";
 import { dayGridQuery, offerInHand, useLiveSlots, useVenue } from "@/venues";
-import { isTaken, longestStay } from "./free-hours";
+import { continuedBy, isTaken, longestStay } from "./free-hours";
 import { offerAt, periodWanted, type WantedHours } from "./orders";
 
 export type SlotAddress = WantedHours & { venue_id: string };
+
+/** The following day's grid, where the longest game would run into it. */
+function useNextGrid(address: SlotAddress, venue: Venue | undefined, date: NepalDate) {
+  const nextDate = plusDays(date, 1);
+  const lastHour = plusHours(address.starts_at, MAX_BOOKING_HOURS - 1);
+  const enabled = venue !== undefined && listingDateOf(venue.open_hours, lastHour) === nextDate;
+  const next = useQuery({ ...dayGridQuery(address.venue_id, nextDate), enabled });
+  return enabled && next.isFetchedAfterMount ? next.data : undefined;
+}
 
 /** Starts from what the tapped screen showed, and follows the server once it has answered. */
 export function useOffer(address: SlotAddress) {
@@ -16,7 +35,8 @@ export function useOffer(address: SlotAddress) {
   const date =
     (venue && listingDateOf(venue.open_hours, address.starts_at)) ?? nepalDateOf(address.starts_at);
   const gridQuery = useQuery(dayGridQuery(address.venue_id, date));
-  const grid = gridQuery.data;
+  const nextGrid = useNextGrid(address, venue, date);
+  const grid = gridQuery.data && nextGrid ? continuedBy(gridQuery.data, nextGrid) : gridQuery.data;
   useLiveSlots(address.venue_id);
 
   // What the cache held before checkout opened may be older than what is in hand.

@@ -5,8 +5,8 @@ import { router } from "expo-router";
 import QRCode from "react-native-qrcode-svg";
 import { syncClock } from "@/lib/clock";
 import { InApp, memorySocket, page, refusal, renderInApp, server, signInAs } from "@/testing";
-import { BookingScreen, useLiveBookings } from "..";
 import { aBooking, aPayment, at, NOW } from "@/testing/examples";
+import { BookingScreen, useLiveBookings } from "..";
 
 const { id } = aBooking();
 const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));

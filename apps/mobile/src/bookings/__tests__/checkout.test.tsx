@@ -1,4 +1,4 @@
-import { bookingsApi, links, plusMinutes, searchApi, venuesApi } from "@futsal/core";
+import { bookingsApi, links, plusMinutes, searchApi, venuesApi, WEEKDAYS } from "@futsal/core";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { router, useLocalSearchParams } from "expo-router";
@@ -6,9 +6,9 @@ import { Linking } from "react-native";
 import { queryClient } from "@/api";
 import { syncClock } from "@/lib/clock";
 import { memorySocket, page, refusal, renderInApp, server, setOnline, signInAs } from "@/testing";
+import { aBooking, aPayment, at, court, DATE, gridOf, NOW, venue } from "@/testing/examples";
 import { dayGridQuery, openCheckout } from "@/venues";
 import { CheckoutScreen } from "..";
-import { aBooking, aPayment, at, court, DATE, gridOf, NOW, venue } from "@/testing/examples";
 
 const slot = {
   court_id: court.id,
@@ -128,4 +128,22 @@ test("offline, paying is off and the banner says why", async () => {
   await setOnline(false);
   expect(screen.getByText("Booking and payment need a connection.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Pay NPR 600" })).toBeDisabled();
+});
+
+test("at a venue that never closes, a game can run on past midnight", async () => {
+  const open_hours = Object.fromEntries(WEEKDAYS.map((day) => [day, ["00:00", "24:00"]]));
+  const gridWith = (hour) => ({
+    courts: [{ ...court, slots: [{ starts_at: at(hour), state: "free", price_npr: 2000 }] }],
+  });
+  useLocalSearchParams.mockReturnValue({
+    venue_id: venue.id,
+    court_id: court.id,
+    starts_at: at(23),
+  });
+  server.answer(venuesApi.get, { ...venue, open_hours });
+  server.answer(venuesApi.slots, ({ query }) => gridWith(query.date === DATE ? 23 : 24));
+  renderInApp(<CheckoutScreen />);
+  await waitFor(() =>
+    expect(screen.getByRole("button", { name: "Increase Length" })).toBeEnabled(),
+  );
 });

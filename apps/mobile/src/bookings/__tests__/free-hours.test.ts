@@ -1,7 +1,7 @@
 import fc from "fast-check";
+import { aBooking, at, court, gridOf, NOW } from "@/testing/examples";
 import { alternativesIn, freeSlotOn, isTaken, longestStay, vacated } from "../free-hours";
 import { weeklyStarts } from "../weeks";
-import { aBooking, at, court, gridOf, NOW } from "@/testing/examples";
 
 const wanted = (hour, hours = 1) => ({ court_id: court.id, starts_at: at(hour), hours });
 

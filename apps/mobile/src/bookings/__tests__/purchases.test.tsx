@@ -4,10 +4,10 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { syncClock } from "@/lib/clock";
 import { privateKey, wipePrivateData } from "@/lib/device-store";
 import { noAnswer, page, refusal, renderInApp, server, signInAs } from "@/testing";
+import { aBooking, at, court, NOW, venue } from "@/testing/examples";
 import { PurchaseNotices } from "../components/list/purchase-notices";
 import { offerAt, purchaseOf } from "../orders";
 import { buy, resumePurchases, usePurchases } from "../purchases";
-import { aBooking, at, court, NOW, venue } from "@/testing/examples";
 
 const purchase = purchaseOf(
   offerAt(venue, { court_id: court.id, starts_at: at(19), hours: 1 }),

@@ -1,7 +1,7 @@
 import { periodOf, plusHours } from "@futsal/core";
+import { aBooking, at, NOW } from "@/testing/examples";
 import { refundSentence } from "../labels";
 import { calendarFile } from "../ticket";
-import { aBooking, at, NOW } from "@/testing/examples";
 
 test.each([
   [600, 100, "Full refund before Fri 7:00 am; NPR 300 before Sat 1:00 am; nothing after that."],

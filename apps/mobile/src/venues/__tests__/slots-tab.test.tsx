@@ -1,9 +1,9 @@
 import { instantAt, links, venuesApi } from "@futsal/core";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { at, court, DATE, gridOf, NOW, venue } from "@/testing/examples";
 import { syncClock } from "@/lib/clock";
 import { memorySocket, renderInApp, server } from "@/testing";
+import { at, court, DATE, gridOf, NOW, venue } from "@/testing/examples";
 import { SlotsTab } from "../components/slots/slots-tab";
 import { dateToShow } from "../days";
 

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, jest } from "@jest/globals";
 import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { act, cleanup, configure } from "@testing-library/react-native";
+import { Animated } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 import { bearer, queryClient, socket } from "@/api";
 import { http } from "@/api/call";
@@ -24,6 +25,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (run, delay) => Number(setInterval(run, delay)),
   clearInterval: (id) => clearInterval(id),
 });
+
+// A toast would go on sliding, and updating React, after the step that showed it.
+jest.spyOn(Animated, "spring").mockReturnValue({ start() {}, stop() {}, reset() {} });
 
 let stopSocket: () => void;
 

@@ -1,4 +1,5 @@
 import { jest } from "@jest/globals";
+import { maps as mockMaps } from "./street-map";
 
 // Unlike Node's, a phone's FormData takes a file by its address.
 globalThis.FormData = jest.requireActual<{ default: typeof FormData }>(
@@ -35,7 +36,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 jest.mock("@expo/vector-icons/Ionicons", () => () => null);
 
-jest.mock("react-native-maps", () => jest.requireActual<{ maps: object }>("./street-map").maps);
+jest.mock("react-native-maps", () => mockMaps);
 
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },

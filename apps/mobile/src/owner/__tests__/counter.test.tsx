@@ -1,5 +1,5 @@
 import { bookingsApi } from "@futsal/core";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { refresh } from "@/api";
 import { noAnswer, renderInApp, server, signInAs } from "@/testing";
@@ -7,8 +7,11 @@ import { aBooking } from "@/testing/examples";
 import { CounterScreen } from "..";
 
 const booking = aBooking();
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+
+async function press(name) {
+  const button = await screen.findByRole("button", { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
 
 beforeEach(() => {
   signInAs({ role: "owner" });

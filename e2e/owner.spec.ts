@@ -221,3 +221,34 @@ test("an owner switches venues, and the dashboard remembers which", async ({ ser
 
   await expect(button(page, /^9 am, Rooftop, Free/)).toBeVisible();
 });
+
+test("a walk-in whose reply was lost can be entered anew once it is cancelled", async ({
+  server,
+  openAs,
+}) => {
+  const { owner } = await openVenue(server);
+  const page = await openAs(owner);
+  const bookings = async () => (await owner.call(bookingsApi.list)).data;
+  async function enterWalkIn() {
+    await button(page, "6 pm, Court A, Free, NPR 2000").click();
+    await box(page, "Player's name").fill("Bikash");
+    await button(page, "Save booking").click();
+  }
+
+  await page.route("**/bookings/offline", (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await enterWalkIn();
+  await expect(
+    page
+      .getByRole("dialog")
+      .getByText(/Can't reach the server/)
+      .first(),
+  ).toBeVisible();
+  await owner.call(bookingsApi.cancel, { params: (await bookings())[0] });
+  await page.reload();
+  await enterWalkIn();
+
+  await expect(button(page, "6 pm, Court A, Bikash, 2000 due")).toBeVisible();
+  expect(await bookings()).toMatchObject([{ status: "confirmed" }, { status: "cancelled" }]);
+});

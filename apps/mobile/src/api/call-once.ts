@@ -1,6 +1,7 @@
 import { type Endpoint, hoursBetween, type Instant, type ResultOf } from "@futsal/core";
 import { hashKey } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { serverNow } from "@/lib/clock";
 import { privateStore, restored } from "@/lib/device-store";
 import { call, type CallOptions } from "./call";
@@ -49,9 +50,12 @@ async function withStoredKey<Result>(request: string, send: (key: string) => Pro
 }
 
 type OnceOptions<E extends Endpoint> = Pick<CallOptions<E>, "params" | "query" | "body"> & {
-  /** What the user saw when asking. Once that has changed, the same request is a new one. */
-  seen?: unknown;
+  /** The same request on another occasion is a new wish, and no retry of one left unanswered. */
+  occasion?: string;
 };
+
+/** An occasion that lasts as long as the sheet that asks. */
+export const useOccasion = () => useState(newId)[0];
 
 /**
  * For requests that move money or create content. The same request keeps the same key until the
@@ -59,9 +63,9 @@ type OnceOptions<E extends Endpoint> = Pick<CallOptions<E>, "params" | "query" |
  */
 export function callOnce<E extends Endpoint>(
   endpoint: E,
-  { seen, ...options }: OnceOptions<E> = {},
+  { occasion, ...options }: OnceOptions<E> = {},
 ) {
-  const request = hashKey([endpoint.method, endpoint.path, options, seen]);
+  const request = hashKey([endpoint.method, endpoint.path, options, occasion]);
   const result =
     running.get(request) ?? withStoredKey(request, (key) => call(endpoint, { ...options, key }));
   running.set(request, result);

@@ -1,6 +1,6 @@
 export { bearer } from "./bearer";
 export { call, TIMEOUT_MS, unanswered } from "./call";
-export { callOnce, newId } from "./call-once";
+export { callOnce, newId, useOccasion } from "./call-once";
 export { submitterOf } from "./forms";
 export { keptOffline, openOfflineCache } from "./offline-cache";
 export {

@@ -51,8 +51,8 @@ export async function saveCourt(venueId: string, id: string | undefined, body: N
 
 const refreshBlocks = () => Promise.all([refresh(courtsApi.blocks), refreshDashboard()]);
 
-export const addBlock = (courtId: string, body: NewBlock) =>
-  callOnce(courtsApi.block, { params: { id: courtId }, body }).then(refreshBlocks);
+export const addBlock = (courtId: string, body: NewBlock, occasion: string) =>
+  callOnce(courtsApi.block, { params: { id: courtId }, body, occasion }).then(refreshBlocks);
 
 export const removeBlock = (id: string) =>
   call(courtsApi.unblock, { params: { id } }).then(refreshBlocks);
@@ -62,15 +62,14 @@ async function showChanged(booking: BookingDetail) {
   await refreshDashboard();
 }
 
-export const enterWalkIn = (body: NewWalkIn) =>
-  callOnce(bookingsApi.enterWalkIn, { body }).then(showChanged);
+export const enterWalkIn = (body: NewWalkIn, occasion: string) =>
+  callOnce(bookingsApi.enterWalkIn, { body, occasion }).then(showChanged);
 
-/** A second note of the same amount is no retry, even if the reply to the first was lost. */
-export const recordCash = ({ id, paid_npr }: Booking, amount_npr: number) =>
+export const recordCash = (id: string, amount_npr: number, occasion: string) =>
   callOnce(bookingsApi.pay, {
     params: { id },
     body: { method: "cash", amount_npr },
-    seen: paid_npr,
+    occasion,
   }).then(showChanged);
 
 export type CounterStep = "confirm" | "markNoShow" | "markCashReturned";

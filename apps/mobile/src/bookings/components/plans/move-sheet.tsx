@@ -11,7 +11,7 @@ import {
 } from "@futsal/core";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { callOnce, isRefusal } from "@/api";
+import { callOnce, isRefusal, useOccasion } from "@/api";
 import { Card, ConfirmSheet, Text, ValueRow } from "@/components/ui";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
@@ -24,11 +24,13 @@ type MoveSheetProps = { booking: Booking; target: FreeSlot; onClose: () => void 
 
 export function MoveSheet({ booking, target, onClose }: MoveSheetProps) {
   const { court_id, starts_at, price_npr } = target;
+  const occasion = useOccasion();
   const move = useMutation({
     mutationFn: () =>
       callOnce(bookingsApi.move, {
         params: { id: booking.id },
         body: { court_id, starts_at, expected_price_npr: price_npr },
+        occasion,
       }),
     onSuccess(answer) {
       showBooking(answer);

@@ -12,6 +12,7 @@ import {
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
+import { useOccasion } from "@/api";
 import { View } from "react-native";
 import { Button, ConfirmSheet, FormSheet, FormTextBox } from "@/components/ui";
 import { useServerNow } from "@/lib/clock";
@@ -75,8 +76,7 @@ export function CounterActions({ booking }: BookingProps) {
 }
 
 function CashSheet({ booking, onClose }: BookingProps & { onClose: () => void }) {
-  // A retry is for the booking as the sheet found it, although the first try may have changed it.
-  const [asOpened] = useState(booking);
+  const occasion = useOccasion();
   const dueNpr = amountDue(booking);
   const form = useForm({
     resolver: zodResolver(cashPayment),
@@ -89,7 +89,7 @@ function CashSheet({ booking, onClose }: BookingProps & { onClose: () => void })
       saveLabel="Save payment"
       form={form}
       onSave={async ({ amount_npr }) => {
-        await recordCash(asOpened, amount_npr);
+        await recordCash(booking.id, amount_npr, occasion);
         toast.success(`${nprLabel(amount_npr)} recorded`);
       }}
       onClose={onClose}

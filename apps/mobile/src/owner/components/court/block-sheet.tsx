@@ -21,6 +21,7 @@ import {
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
+import { useOccasion } from "@/api";
 import {
   ChipGroup,
   DateField,
@@ -125,6 +126,7 @@ type BlockSheetProps = { court: Court; openHours: OpenHours; onClose: () => void
 export function BlockSheet({ court, openHours, onClose }: BlockSheetProps) {
   const now = useServerNow();
   const [kind, setKind] = useState<"hours" | "dates">("hours");
+  const occasion = useOccasion();
   const form = useForm({
     resolver: zodResolver(newBlock),
     defaultValues: { ...firstHourOn(scheduleDateOf(openHours, now), openHours, now), reason: "" },
@@ -155,7 +157,9 @@ export function BlockSheet({ court, openHours, onClose }: BlockSheetProps) {
       subtitle={blockLabel(period, openHours)}
       saveLabel="Block"
       form={form}
-      onSave={(block) => addBlock(court.id, { ...block, starts_at: fromNow(block.starts_at) })}
+      onSave={(block) =>
+        addBlock(court.id, { ...block, starts_at: fromNow(block.starts_at) }, occasion)
+      }
       onClose={onClose}
     >
       <Segments options={KINDS} value={kind} onChange={switchKind} />

@@ -10,6 +10,7 @@ import {
 } from "@futsal/core";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
+import { useOccasion } from "@/api";
 import { ChipGroup, FormSheet, FormTextBox, NumberStepper } from "@/components/ui";
 import { haptics } from "@/lib/haptics";
 import { toast } from "@/lib/toast";
@@ -22,6 +23,7 @@ export type FreeRun = { court: { id: string; name: string }; starts_at: Instant;
 type WalkInSheetProps = { run: FreeRun; onClose: () => void };
 
 export function WalkInSheet({ run: { court, starts_at, prices }, onClose }: WalkInSheetProps) {
+  const occasion = useOccasion();
   const form = useForm({
     resolver: zodResolver(newWalkIn),
     defaultValues: {
@@ -53,7 +55,7 @@ export function WalkInSheet({ run: { court, starts_at, prices }, onClose }: Walk
       saveLabel="Save booking"
       form={form}
       onSave={async (walkIn) => {
-        await enterWalkIn(walkIn);
+        await enterWalkIn(walkIn, occasion);
         haptics.success();
         toast.success(`Booked for ${walkIn.walk_in_name}`, when);
       }}

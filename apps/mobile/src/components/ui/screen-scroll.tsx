@@ -14,6 +14,8 @@ export function ScreenScroll({ onRefresh, className = "", children }: ScreenScro
   const bottomInset = useBottomInset();
   return (
     <KeyboardAwareScrollView
+      // Lets a keyboard scroll a screen that has only text.
+      tabIndex={0}
       bottomOffset={ROOM_ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

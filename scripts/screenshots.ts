@@ -1,28 +1,61 @@
-// Photographs screens of a running demo: npm run screenshots -- http://127.0.0.1:3333 player / /feed
-import { authApi, serverApi } from "@futsal/core";
+// Draws docs/screenshots.png from the demo's sample data: npm run screenshots
 import { chromium } from "@playwright/test";
-import { createClient } from "../apps/server/src/testing/client";
+import sharp from "sharp";
+import { at, startTestServer } from "../apps/server/src/testing";
 import { launchOptions, phone, storageOf, type Visitor } from "../e2e/support/browser";
-import { inRepo } from "./commands";
+import { planTour, type Stop, visit } from "../e2e/support/tour";
+import { buildWeb } from "./build-web";
+import { announce, inRepo } from "./commands";
 
-const [origin = "http://127.0.0.1:3333", who = "player", ...paths] = process.argv.slice(2);
+const OUTPUT = inRepo("docs/screenshots.png");
+const GAP_PX = 20;
 
-async function signInAsSample(): Promise<Visitor> {
-  const { call } = createClient(origin);
-  const account = (await call(serverApi.info)).sample_accounts.find(({ role }) => role === who);
-  if (!account) throw new Error(`This server has no sample ${who}`);
-  const { contact, demo_code = "" } = await call(authApi.requestCode, { body: account });
-  const { token, user } = await call(authApi.verify, { body: { contact, code: demo_code } });
-  return { ...user, token };
-}
-
-const storageState = storageOf(who === "guest" ? who : await signInAsSample(), origin);
+await buildWeb();
+announce("Making the sample data");
+// Its clock stands still, so the picture is the same at any hour.
+const server = await startTestServer({ webRoot: inRepo("dist/web") });
 const browser = await chromium.launch(launchOptions);
-const page = await browser.newPage({ ...phone, storageState, baseURL: origin });
-for (const path of paths.length > 0 ? paths : ["/"]) {
-  const file = inRepo("test-results/screens", `${who}${path.replace(/\W+/g, "-")}.png`);
-  await page.goto(path, { waitUntil: "networkidle" });
-  await page.screenshot({ path: file });
-  console.log(file);
+
+async function photograph(visitor: Visitor, stop: Stop) {
+  const page = await browser.newPage({
+    ...phone,
+    baseURL: server.url,
+    reducedMotion: "reduce",
+    storageState: storageOf(visitor, server.url),
+  });
+  await visit(page, stop);
+  await page.waitForLoadState("networkidle");
+  await page.waitForFunction(() => Array.from(document.images).every(({ complete }) => complete));
+  const picture = await page.screenshot({ animations: "disabled" });
+  await page.close();
+  return picture;
 }
-await browser.close();
+
+try {
+  // Mid-afternoon, when the evening's games are in view.
+  await server.moveClockTo(at(15.5));
+  const { stops, visitors } = await planTour(server);
+  announce("Photographing five screens");
+  const screens = [
+    await photograph(visitors.player, stops.player.home),
+    await photograph(visitors.player, stops.player.venue),
+    await photograph(visitors.player, stops.player.checkout),
+    await photograph(visitors.player, stops.player.feed),
+    await photograph(visitors.owner, stops.owner.dashboard),
+  ];
+  const join = { across: screens.length, shim: GAP_PX, background: "lightgray" };
+  await sharp(screens, { join })
+    .extend({
+      top: GAP_PX,
+      right: GAP_PX,
+      bottom: GAP_PX,
+      left: GAP_PX,
+      background: join.background,
+    })
+    .png({ palette: true })
+    .toFile(OUTPUT);
+  console.log(OUTPUT);
+} finally {
+  await browser.close();
+  await server.close();
+}

@@ -56,7 +56,8 @@ export const test = base.extend<Fixtures>({
 export async function expectAccessible(page: Page) {
   const levels = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
   async function violations() {
-    const results = await new AxeBuilder({ page }).withTags(levels).analyze();
+    // The app has no frames, so axe needs no second page to gather results in.
+    const results = await new AxeBuilder({ page }).setLegacyMode().withTags(levels).analyze();
     return results.violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
     );

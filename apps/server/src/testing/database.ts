@@ -3,6 +3,7 @@ import { existsSync } from "node:fs";
 import { readFile, rename, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { sql } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import { digestOf } from "../platform";
@@ -44,9 +45,23 @@ async function migratedSnapshot() {
   return new Blob([await readFile(path)]);
 }
 
+const spareEngines: Database[] = [];
+
+/** Emptying an engine for the next test takes a fraction of the time that starting one does. */
+async function borrowEmbedded(): Promise<Database> {
+  const engine =
+    spareEngines.pop() ?? (await openEmbedded({ loadDataDir: await migratedSnapshot() }));
+  async function close() {
+    await sql`drop schema public cascade`.execute(engine.db);
+    await sql`create schema public`.execute(engine.db);
+    spareEngines.push(engine);
+  }
+  return { ...engine, close };
+}
+
 /** An empty database that is gone once it is closed. */
 export async function openTestDatabase(log: Logger): Promise<Database> {
-  if (!TEST_DATABASE_URL) return openEmbedded({ loadDataDir: await migratedSnapshot() });
+  if (!TEST_DATABASE_URL) return borrowEmbedded();
   const { url, drop } = await createPostgresDatabase();
   const database = openPostgres(url, log);
   return { ...database, close: () => database.close().then(drop) };

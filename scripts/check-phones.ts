@@ -22,6 +22,7 @@ async function checkAndroid() {
     "ACCESS_FINE_LOCATION",
     "INTERNET",
     "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
   ]);
   assert.match(manifest, /android:scheme="futsal"/);
   assert.match(manifest, new RegExp(MAPS_KEY));

@@ -33,7 +33,6 @@ const config: ExpoConfig = {
     // WRITE_EXTERNAL_STORAGE stays, since the camera does not open without it before Android 10.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
-
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
   },

@@ -3,6 +3,7 @@ import {
   earliestRunningStart,
   type Instant,
   type ParsedQuery,
+  type Payment,
 } from "@futsal/core";
 import { sql } from "kysely";
 import {
@@ -28,8 +29,13 @@ const namedBookings = (db: Db) =>
       sql<string | null>`(select display_name from users where id = player_id)`.as("player_name"),
     ]);
 
-export const findBooking = (db: Db, id: string) =>
-  namedBookings(db).where("bookings.id", "=", id).executeTakeFirst();
+const ownPayments = sql<Payment[]>`(
+  select coalesce(json_agg(payments order by created_at, id), '[]') from payments
+  where booking_id = bookings.id and payments.match_id is null)`.as("payments");
+
+/** One statement, so that the booking and its payments are of one moment. */
+export const findBookingWithPayments = (db: Db, id: string) =>
+  namedBookings(db).select(ownPayments).where("bookings.id", "=", id).executeTakeFirst();
 
 export const findAndLockBooking = (tx: Tx, id: string) =>
   namedBookings(tx.db).where("bookings.id", "=", id).forNoKeyUpdate("bookings").executeTakeFirst();

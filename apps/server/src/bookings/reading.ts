@@ -1,14 +1,12 @@
-import { type BookingDetail, canCancel, refundOnCancel } from "@futsal/core";
-import { paymentsOfBooking } from "../payments";
+import { type BookingDetail, canCancel, refundOnCancel, toInstant } from "@futsal/core";
 import { notFound, type Platform, type Viewer } from "../platform";
 import type { StoredBooking } from "./context";
-import { findBooking } from "./queries";
+import { findBookingWithPayments } from "./queries";
 
 /** A booking exists only for its player and its venue's owner. */
-export function seenBy(viewer: Viewer, booking: StoredBooking | undefined) {
-  if (booking?.player_id !== viewer.id && booking?.owner_id !== viewer.id)
-    throw notFound("Booking");
-  return booking;
+export function seenBy<Found extends StoredBooking>(viewer: Viewer, booking: Found | undefined) {
+  if (booking?.player_id === viewer.id || booking?.owner_id === viewer.id) return booking;
+  throw notFound("Booking");
 }
 
 export async function readBooking(
@@ -16,17 +14,16 @@ export async function readBooking(
   viewer: Viewer,
   id: string,
 ): Promise<BookingDetail> {
-  // In this order, a payment seen to have succeeded has always had its effect on the booking.
-  const payments = await paymentsOfBooking(db, id);
-  const booking = seenBy(viewer, await findBooking(db, id));
+  const booking = seenBy(viewer, await findBookingWithPayments(db, id));
   const now = clock.now();
   return {
     ...booking,
-    // The gateway's page is for the payer alone.
-    payments:
-      viewer.role === "owner"
-        ? payments.map((each) => ({ ...each, checkout_url: null }))
-        : payments,
+    payments: booking.payments.map((payment) => ({
+      ...payment,
+      created_at: toInstant(payment.created_at),
+      // The gateway's page is for the payer alone.
+      checkout_url: viewer.role === "player" ? payment.checkout_url : null,
+    })),
     refund_if_cancelled_npr: canCancel(booking, viewer.role, now)
       ? refundOnCancel(booking, viewer.role, now)
       : null,

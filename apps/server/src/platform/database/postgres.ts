@@ -21,7 +21,7 @@ function nameOf(text: string) {
 
 const preparing = (client: pg.PoolClient): Connection => ({
   query: (text, values) =>
-    client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }),
+    values.length > 0 ? client.query({ text, name: nameOf(text) }, values) : client.query(text),
   release: (broken) => client.release(broken),
 });
 

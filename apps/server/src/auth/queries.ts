@@ -1,6 +1,6 @@
 import type { Instant } from "@futsal/core";
 import { sql } from "kysely";
-import type { Db, NewRow, RowChange, Tx } from "../platform";
+import { type Db, type NewRow, prepared, type RowChange, type Tx } from "../platform";
 
 /** Makes the contact's row if it has none, so that there is always one to queue on. */
 export const lockCode = (tx: Tx, contact_hash: string) =>
@@ -39,11 +39,14 @@ export const deleteSessionsBy = (db: Db, column: "token_hash" | "user_id", value
   db.deleteFrom("sessions").where(column, "=", value).execute();
 
 /** A sign-in that races a suspension or a deletion can leave a session behind, which must not count. */
-export const findViewer = (db: Db, tokenHash: string) =>
+export const findViewer = async (db: Db, tokenHash: string) =>
+  (await viewers(db, { tokenHash }))[0];
+
+const viewers = prepared((db, { tokenHash }: { tokenHash: string }) =>
   db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.user_id")
     .select(["users.id", "role", "display_name", "token_hash"])
     .where("token_hash", "=", tokenHash)
-    .where(IS_PRESENT)
-    .executeTakeFirst();
+    .where(IS_PRESENT),
+);

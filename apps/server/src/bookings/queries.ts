@@ -13,6 +13,7 @@ import {
   type RowChange,
   type Tx,
   type Viewer,
+  prepared,
 } from "../platform";
 
 // Subqueries, because a join would lose a locked booking that was moved while the lock was awaited.
@@ -34,11 +35,13 @@ const ownPayments = sql<Payment[]>`(
   where booking_id = bookings.id and payments.match_id is null)`.as("payments");
 
 /** One statement, so that the booking and its payments are of one moment. */
-export const findBookingWithPayments = (db: Db, id: string) =>
-  namedBookings(db).select(ownPayments).where("bookings.id", "=", id).executeTakeFirst();
+export const findBookingWithPayments = prepared((db, { id }: { id: string }) =>
+  namedBookings(db).select(ownPayments).where("bookings.id", "=", id),
+);
 
-export const findAndLockBooking = (tx: Tx, id: string) =>
-  namedBookings(tx.db).where("bookings.id", "=", id).forNoKeyUpdate("bookings").executeTakeFirst();
+export const findAndLockBooking = prepared((db, { id }: { id: string }) =>
+  namedBookings(db).where("bookings.id", "=", id).forNoKeyUpdate("bookings"),
+);
 
 const lapsesAt = sql<Instant>`coalesce(expires_at, ends_at)`;
 
@@ -50,21 +53,27 @@ export const lapsedBookings = (tx: Tx) =>
     .orderBy(lapsesAt)
     .forNoKeyUpdate("bookings");
 
-export const insertBooking = (db: Db, booking: NewRow<"bookings">) =>
-  db.insertInto("bookings").values(booking).execute();
+export const insertBooking = prepared((db, booking: NewRow<"bookings">) =>
+  db.insertInto("bookings").values(booking),
+);
 
-export const updateBooking = (db: Db, id: string, change: RowChange<"bookings">) =>
-  db.updateTable("bookings").set(change).where("id", "=", id).execute();
+export const updateBooking = prepared(
+  (db, { id, ...change }: RowChange<"bookings"> & { id: string }) =>
+    db.updateTable("bookings").set(change).where("id", "=", id),
+);
 
-export const pendingBookingsOf = (tx: Tx, playerId: string) =>
-  tx.db
+const pendingBookings = prepared((db, at: { playerId: string; since: Instant; now: Instant }) =>
+  db
     .selectFrom("bookings")
     .select(["starts_at", "ends_at", "expires_at"])
-    .where("player_id", "=", playerId)
-    .where("starts_at", ">", earliestRunningStart(tx.now))
+    .where("player_id", "=", at.playerId)
+    .where("starts_at", ">", at.since)
     .where("status", "=", "pending")
-    .where(lapsesAt, ">", tx.now)
-    .execute();
+    .where(lapsesAt, ">", at.now),
+);
+
+export const pendingBookingsOf = ({ db, now }: Tx, playerId: string) =>
+  pendingBookings(db, { playerId, since: earliestRunningStart(now), now });
 
 type Party = Pick<Viewer, "id" | "role">;
 

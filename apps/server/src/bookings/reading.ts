@@ -14,7 +14,8 @@ export async function readBooking(
   viewer: Viewer,
   id: string,
 ): Promise<BookingDetail> {
-  const booking = seenBy(viewer, await findBookingWithPayments(db, id));
+  const [found] = await findBookingWithPayments(db, { id });
+  const booking = seenBy(viewer, found);
   const now = clock.now();
   return {
     ...booking,

@@ -27,7 +27,7 @@ export async function changeBooking(
 ): Promise<StoredBooking> {
   const event = change.starts_at ? ("moved" as const) : change.status;
   const timeline = event ? [...booking.timeline, { event, at: tx.now }] : booking.timeline;
-  await updateBooking(tx.db, booking.id, { ...change, timeline: JSON.stringify(timeline) });
+  await updateBooking(tx.db, { ...change, id: booking.id, timeline: JSON.stringify(timeline) });
   announceBooking(tx, booking);
   return { ...booking, ...change, timeline };
 }
@@ -84,7 +84,7 @@ export async function applyLapse(context: BookingsContext, tx: Tx, booking: Stor
 
 /** Locks a booking and brings it up to the clock, so that no rule waits on the sweep. */
 export async function lockBooking(context: BookingsContext, tx: Tx, id: string) {
-  const booking = await findAndLockBooking(tx, id);
+  const [booking] = await findAndLockBooking(tx.db, { id });
   if (!booking) throw notFound("Booking");
   return applyLapse(context, tx, booking);
 }

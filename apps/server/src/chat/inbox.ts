@@ -1,7 +1,7 @@
 import { type Conversation, FORMER_USER, type PageQuery } from "@futsal/core";
 import { type InferResult, sql } from "kysely";
 import { blockedEitherWay, IS_PRESENT } from "../auth";
-import { type Db, mapPage, notFound, pageByTime } from "../platform";
+import { type Db, mapPage, notFound, preparedPages } from "../platform";
 
 /** Those with whom a user can exchange messages. Everyone else is a "Former user" to them. */
 export const reachableBy = (db: Db, userId: string) =>
@@ -37,11 +37,14 @@ export async function getConversation(db: Db, userId: string, id: string) {
   return present(entry);
 }
 
-export async function listConversations(db: Db, userId: string, page: PageQuery) {
-  const listed = entriesOf(db, userId).where("listed_at", "is not", null);
-  const order = { table: "inbox_entries", time: "listed_at", direction: "desc" } as const;
-  return mapPage(await pageByTime(listed, order, page), present);
-}
+const inboxPage = preparedPages(
+  (db: Db, { userId }: { userId: string }) =>
+    entriesOf(db, userId).where("listed_at", "is not", null),
+  { table: "inbox_entries", time: "listed_at", direction: "desc" },
+);
+
+export const listConversations = async (db: Db, userId: string, page: PageQuery) =>
+  mapPage(await inboxPage(db, { userId }, page), present);
 
 export const countUnread = (db: Db, userId: string) =>
   db

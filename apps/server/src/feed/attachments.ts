@@ -46,7 +46,7 @@ export const slotColumn = sql<SlotFacts | null>`case when posts.court_id is not 
     where courts.id = posts.court_id and venues.id = posts.venue_id and venues.active
   ) facts) end`.as("slot");
 
-export const matchColumn = (db: Db, readerId: string) =>
+export const matchColumn = (db: Db, readerId?: string) =>
   sql<Post["match"]>`case when posts.match_id is not null then (
     select to_json(seen) from ${matchesSeenBy(db, readerId)} seen where id = posts.match_id
   ) end`.as("match");

@@ -1,6 +1,6 @@
 import type { FeedFilters, Instant, PageQuery, Post } from "@futsal/core";
-import { type InferResult, type RawBuilder, sql } from "kysely";
-import { anyOf, type Db, mapPage, notFound, pageByTime, type Platform } from "../platform";
+import { type InferResult, sql } from "kysely";
+import { anyOf, type Db, mapPage, notFound, type Platform, preparedPages } from "../platform";
 import { nameKey } from "../search";
 import {
   authorVenueColumn,
@@ -12,31 +12,37 @@ import {
 } from "./attachments";
 import { authorOf, type Reader, visiblePosts } from "./visibility";
 
-const NEWEST_FIRST = { table: "feed", time: "created_at", direction: "desc" } as const;
-
 // With `exists`, PostgreSQL may choose to read every like that the reader has ever given.
-const likedColumn = (readerId: string) =>
+const likedColumn = (readerId: string | null = null) =>
   sql<true | null>`(select true from likes where post_id = posts.id and user_id = ${readerId})`.as(
     "liked",
   );
 
-const postRows = (db: Db, readerId: string) =>
-  visiblePosts(db, { id: readerId })
-    .select(["posts.id", "body", "kind", "area", "area_key", "picture", "posts.created_at"])
+const postRows = (db: Db, readerId?: string) =>
+  visiblePosts(db, readerId ? { id: readerId } : null)
+    .select(["posts.id", "body", "kind", "area", "picture", "posts.created_at"])
     .select(["author_id", "display_name", "avatar_url", authorVenueColumn])
     .select(["like_count", "comment_count", "reported_count", likedColumn(readerId)])
     .select([venueColumn, slotColumn, matchColumn(db, readerId)]);
 
 type PostRow = InferResult<ReturnType<typeof postRows>>[number];
 
-let textAroundReader: RawBuilder<unknown>[] | undefined;
+type Wanted = Omit<FeedFilters, "area"> & { readerId?: string; areaKey?: string };
 
-/** `postRows` is slow to build, and its only parameter is the reader, so its text is built once. */
-function feedOf(db: Db, reader: Reader) {
-  textAroundReader ??= postRows(db, "reader").compile().sql.split(/\$\d+/).map(sql.raw);
-  const rows = sql.join(textAroundReader, sql.val(reader?.id ?? null));
-  return db.selectFrom(sql<PostRow>`(${rows})`.as("feed")).selectAll();
+function wantedPosts(db: Db, { readerId, kind, areaKey, author_id, ids }: Wanted) {
+  let rows = postRows(db, readerId);
+  if (kind) rows = rows.where("kind", "=", kind);
+  if (areaKey) rows = rows.where("area_key", "=", areaKey);
+  if (author_id) rows = rows.where("author_id", "=", author_id);
+  if (ids) rows = rows.where("posts.id", "=", anyOf(ids));
+  return rows;
 }
+
+const feedPage = preparedPages(wantedPosts, {
+  table: "posts",
+  time: "created_at",
+  direction: "desc",
+});
 
 // Written out, since spreading twenty rows takes a twentieth of a page's time.
 const presentPost = (row: PostRow, now: Instant): Post => ({
@@ -64,17 +70,19 @@ export async function listPosts(
   reader: Reader,
   { kind, area, author_id, ids, ...page }: FeedFilters & PageQuery,
 ) {
-  let rows = feedOf(db, reader);
-  if (kind) rows = rows.where("kind", "=", kind);
-  if (area) rows = rows.where("area_key", "=", nameKey(area));
-  if (author_id) rows = rows.where("author_id", "=", author_id);
-  if (ids) rows = rows.where("id", "=", anyOf(ids));
+  const wanted = {
+    readerId: reader?.id,
+    kind: kind ?? undefined,
+    areaKey: area ? nameKey(area) : undefined,
+    author_id: author_id ?? undefined,
+    ids: ids ?? undefined,
+  };
   const now = clock.now();
-  return mapPage(await pageByTime(rows, NEWEST_FIRST, page), (row) => presentPost(row, now));
+  return mapPage(await feedPage(db, wanted, page), (row) => presentPost(row, now));
 }
 
-export async function getPost({ db, clock }: Platform, reader: Reader, id: string) {
-  const row = await feedOf(db, reader).where("id", "=", id).executeTakeFirst();
-  if (!row) throw notFound("Post");
-  return presentPost(row, clock.now());
+export async function getPost(platform: Platform, reader: Reader, id: string) {
+  const [post] = (await listPosts(platform, reader, { ids: [id], limit: 1 })).data;
+  if (!post) throw notFound("Post");
+  return post;
 }

@@ -1,11 +1,15 @@
 import { sql } from "kysely";
-import type { Db, NewRow, RowChange, Tx } from "../platform";
+import { type Db, type NewRow, prepared, type RowChange, type Tx } from "../platform";
 import type { ChargeOutcome } from "./gateway";
 
 const RETRIES_AT_ONCE = 50;
 
-export const insertPayment = (db: Db, payment: NewRow<"payments">) =>
-  db.insertInto("payments").values(payment).returningAll().executeTakeFirstOrThrow();
+const insertedPayments = prepared((db, payment: NewRow<"payments">) =>
+  db.insertInto("payments").values(payment).returningAll(),
+);
+
+export const insertPayment = async (db: Db, payment: NewRow<"payments">) =>
+  (await insertedPayments(db, payment))[0]!;
 
 export const changeWhileInitiated = (db: Db, id: string, change: RowChange<"payments">) =>
   db

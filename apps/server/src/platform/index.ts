@@ -1,6 +1,7 @@
 export { anyOf, type Db } from "./database/database";
 export { type RequestKey, transactOnce } from "./database/once";
-export { mapPage, pageByTime, readCursor, toPage } from "./database/paging";
+export { mapPage, pageByTime, preparedPages, readCursor, toPage } from "./database/paging";
+export { prepared } from "./database/prepared";
 export { type Quota, spendQuota } from "./database/quota";
 export type { NewRow, Row, RowChange, Tables } from "./database/tables";
 export { transact, type Tx } from "./database/transaction";

@@ -1,6 +1,6 @@
 import { hoursBetween, type Instant, instantAt, plusHours } from "@futsal/core";
 import { type Expression, sql } from "kysely";
-import { notFound, Refusal, type Tx, type Viewer } from "../platform";
+import { notFound, Refusal, type Tx, type Viewer, prepared } from "../platform";
 
 const FIRST_HOUR = instantAt("1970-01-01", 0);
 
@@ -15,12 +15,8 @@ export const isClaimed = (courtId: Expression<string>, startsAt: Expression<Inst
     select from slot_claims where court_id = ${courtId}
       and hour = (select hours_touched(${startsAt}, ${startsAt} + interval '1 hour')))`;
 
-/**
- * Whoever claims hours first queues on the court's row; racing claims would otherwise deadlock.
- * Sharing the venue's row keeps its terms, and its listing, as read until the commit.
- */
-export const lockCourt = (tx: Tx, id: string) =>
-  tx.db
+const lockedCourts = prepared((db, { id }: { id: string }) =>
+  db
     .selectFrom("courts")
     .innerJoin("venues", "venues.id", "courts.venue_id")
     .selectAll("courts")
@@ -28,8 +24,18 @@ export const lockCourt = (tx: Tx, id: string) =>
     .select("venues.active as venue_active")
     .where("courts.id", "=", id)
     .forNoKeyUpdate("courts")
-    .forShare("venues")
-    .executeTakeFirstOrThrow(() => notFound("Court"));
+    .forShare("venues"),
+);
+
+/**
+ * Whoever claims hours first queues on the court's row; racing claims would otherwise deadlock.
+ * Sharing the venue's row keeps its terms, and its listing, as read until the commit.
+ */
+export async function lockCourt(tx: Tx, id: string) {
+  const [court] = await lockedCourts(tx.db, { id });
+  if (!court) throw notFound("Court");
+  return court;
+}
 
 export type LockedCourt = Awaited<ReturnType<typeof lockCourt>>;
 

@@ -34,12 +34,19 @@ const DATE = 1082;
 const TIMESTAMPTZ = 1184;
 const NUMERIC = 1700;
 
+/** `2027-02-06 12:15:00.25+00` needs only respelling, which is several times quicker than a Date. */
+function readInstant(text: string): Instant {
+  if (!text.endsWith("+00")) return toInstant(text);
+  const milliseconds = text.slice(20, -3).padEnd(3, "0").slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 /** Both engines read these types the same way, so that rows arrive in the API's own form. */
 export const PARSERS: Record<number, (text: string) => unknown> = {
   [INT8]: Number,
   [NUMERIC]: Number,
   [DATE]: String,
-  [TIMESTAMPTZ]: toInstant,
+  [TIMESTAMPTZ]: readInstant,
 };
 
 /** Use in place of `in`: the statement is the same for a list of any length, so it is planned once. */

@@ -2,6 +2,7 @@ import type { ServerInfo } from "@futsal/core";
 import { type Migration, Migrator, sql } from "kysely";
 import type { Db } from "./database";
 import { MIGRATIONS } from "./migrations";
+import { prepared } from "./prepared";
 
 /** The embedded engine takes one statement at a time, and a DO block is one. */
 const toMigration = (statements: string): Migration => ({
@@ -42,8 +43,11 @@ export async function migrate(db: Db, migrations = MIGRATIONS) {
   if (error) throw error;
 }
 
-export const readInstallation = (db: Db) =>
-  db.selectFrom("installation").select("mode").where("id", "=", 1).executeTakeFirstOrThrow();
+const installation = prepared((db) =>
+  db.selectFrom("installation").select("mode").where("id", "=", 1),
+);
+
+export const readInstallation = async (db: Db) => (await installation(db, {}))[0]!;
 
 /** Anyone can sign in as anyone in the demo, so its data and real data must never mix. */
 export async function claimForMode(db: Db, mode: ServerInfo["mode"]) {

@@ -2,20 +2,25 @@ import { plusHours } from "@futsal/core";
 import type { Platform } from "../feature";
 import { newId } from "../ids";
 import { refused } from "../refusal";
+import { prepared } from "./prepared";
+import type { NewRow } from "./tables";
 import { transact, type Tx } from "./transaction";
 
 const KEY_LIFE_HOURS = 30 * 24;
 
 export type RequestKey = { user_id: string; key: string; fingerprint: string };
 
+const claimKey = prepared((db, key: NewRow<"request_keys">) =>
+  db
+    .insertInto("request_keys")
+    .values(key)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("result_id"),
+);
+
 /** A twin that is still running holds the key's row, so this waits for it and then finds its id. */
 async function earlierResultId(tx: Tx, request: RequestKey, resultId: string) {
-  const claimed = await tx.db
-    .insertInto("request_keys")
-    .values({ ...request, result_id: resultId, created_at: tx.now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning("result_id")
-    .executeTakeFirst();
+  const [claimed] = await claimKey(tx.db, { ...request, result_id: resultId, created_at: tx.now });
   if (claimed) return undefined;
 
   const earlier = await tx.db

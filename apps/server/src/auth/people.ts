@@ -9,6 +9,7 @@ import {
   refused,
   type Tx,
   type Viewer,
+  prepared,
 } from "../platform";
 import { findUserBy } from "./queries";
 
@@ -19,15 +20,21 @@ export async function getPresentUser(db: Db, id: string) {
   return user;
 }
 
-/** Queues a user's requests, so that none slips under a cap or past the account's deletion. */
-export const lockUser = (tx: Tx, id: string) =>
-  tx.db
+const lockedUsers = prepared((db, { id }: { id: string }) =>
+  db
     .selectFrom("users")
     .select(["id", "role", "phone", "avatar_url"])
     .where("id", "=", id)
     .where("deletion_requested_at", "is", null)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notSignedIn);
+    .forNoKeyUpdate(),
+);
+
+/** Queues a user's requests, so that none slips under a cap or past the account's deletion. */
+export async function lockUser(tx: Tx, id: string) {
+  const [user] = await lockedUsers(tx.db, { id });
+  if (!user) throw notSignedIn();
+  return user;
+}
 
 /** A subquery for `in`: those whom this user has blocked, and those who have blocked this user. */
 export const blockedEitherWay = (userId: string) => sql<string>`(

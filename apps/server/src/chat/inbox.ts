@@ -23,7 +23,14 @@ const entriesOf = (db: Db, userId: string) =>
     .where("user_id", "=", userId);
 
 const present = (entry: InferResult<ReturnType<typeof entriesOf>>[number]): Conversation => ({
-  ...entry,
+  id: entry.id,
+  member_ids: entry.member_ids,
+  venue_id: entry.venue_id,
+  venue_name: entry.venue_name,
+  last_message_at: entry.last_message_at,
+  last_sender_id: entry.last_sender_id,
+  preview: entry.preview,
+  unread_count: entry.unread_count,
   other_member: {
     id: entry.reachable_id,
     display_name: entry.display_name ?? FORMER_USER,

@@ -115,5 +115,5 @@ export const markRead = (platform: Platform, viewer: Viewer, mark: ReadMark) =>
 
 export async function listMessages(db: Db, viewer: Viewer, id: string, page: PageQuery) {
   if (!(await queries.findEntry(db, id, viewer.id))) throw notFound("Conversation");
-  return queries.pageOfMessages(db, id, page);
+  return queries.pageOfMessages(db, { id }, page);
 }

@@ -1,6 +1,6 @@
-import type { ChatMessage, Instant, PageQuery } from "@futsal/core";
+import type { ChatMessage, Instant } from "@futsal/core";
 import { sql } from "kysely";
-import { anyOf, type Db, pageByTime, type Row, type Tx } from "../platform";
+import { anyOf, type Db, preparedPages, type Row, type Tx } from "../platform";
 
 /** `member_ids` is sorted, so that a pair has one spelling. */
 export type Pairing = Pick<Row<"conversations">, "member_ids" | "venue_id">;
@@ -105,12 +105,11 @@ export const findEntry = (db: Db, id: string, userId: string) =>
     .where("user_id", "=", userId)
     .executeTakeFirst();
 
-export const pageOfMessages = (db: Db, id: string, page: PageQuery) =>
-  pageByTime(
+export const pageOfMessages = preparedPages(
+  (db: Db, { id }: { id: string }) =>
     db.selectFrom("messages").selectAll().where("conversation_id", "=", id),
-    { table: "messages", time: "sent_at", direction: "desc" },
-    page,
-  );
+  { table: "messages", time: "sent_at", direction: "desc" },
+);
 
 /** Leaves a user's messages to those who received them, with nothing that says who sent them. */
 export async function anonymiseInChat({ db }: Tx, userId: string) {

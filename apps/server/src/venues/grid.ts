@@ -16,7 +16,7 @@ import {
   type SlotState,
 } from "@futsal/core";
 import { sql } from "kysely";
-import { type Db, notFound, type Platform } from "../platform";
+import { type Db, notFound, type Platform, prepared } from "../platform";
 import { claimHourOf } from "./claims";
 
 // A day's hours may run on until the next day's end.
@@ -24,24 +24,33 @@ const HOURS_UNDER_A_DATE = 48;
 
 type CourtWithClaims = Court & { taken: Record<number, SlotState> | null };
 
-/** A listed venue's active courts, with what is taken on these dates by claim hour. One read. */
-export async function readAvailability(db: Db, venueId: string, from: NepalDate, to: NepalDate) {
-  const { rows } = await sql<{ open_hours: OpenHours; courts: CourtWithClaims[] }>`
+const venueWithClaims = prepared(
+  (_db, { venueId, first, end }: { venueId: string; first: number; end: number }) => sql<{
+    open_hours: OpenHours;
+    courts: CourtWithClaims[];
+  }>`
     select open_hours, (
       select coalesce(json_agg(court order by id), '[]') from (
         select courts.*, (
           select json_object_agg(hour, case when block_id is null then 'booked' else 'blocked' end)
           from slot_claims
           where court_id = courts.id
-            and hour >= ${claimHourOf(instantAt(from, 0))}
-            and hour < ${claimHourOf(instantAt(to, HOURS_UNDER_A_DATE))}
+            and hour >= ${first}
+            and hour < ${end}
         ) as taken
         from courts where venue_id = venues.id and courts.active
       ) as court
     ) as courts
-    from venues where id = ${venueId} and active`.execute(db);
-  if (!rows[0]) throw notFound("Venue");
-  return rows[0];
+    from venues where id = ${venueId} and active`,
+);
+
+/** A listed venue's active courts, with what is taken on these dates by claim hour. One read. */
+export async function readAvailability(db: Db, venueId: string, from: NepalDate, to: NepalDate) {
+  const first = claimHourOf(instantAt(from, 0));
+  const end = claimHourOf(instantAt(to, HOURS_UNDER_A_DATE));
+  const [venue] = await venueWithClaims(db, { venueId, first, end });
+  if (!venue) throw notFound("Venue");
+  return venue;
 }
 
 /** The open hours of a date that have not begun. */
@@ -61,7 +70,11 @@ export async function readGrid(
   const now = clock.now();
   const { open_hours, courts } = await readAvailability(db, id, date, date);
   const hours = date > lastBookableDate(now) ? [] : hoursAhead(open_hours, date, now);
-  const rows = hours.map((each) => ({ ...each, starts_at: instantAt(date, each.hour) }));
+  const rows = hours.map(({ hour, claimHour }) => ({
+    hour,
+    claimHour,
+    starts_at: instantAt(date, hour),
+  }));
 
   const slotsOf = (court: CourtWithClaims) =>
     rows.map(({ hour, claimHour, starts_at }) => ({
@@ -70,7 +83,15 @@ export async function readGrid(
       price_npr: priceOfHour(court, hour),
       peak: isPeakHour(court, hour),
     }));
-  return { date, courts: courts.map((court) => ({ ...court, slots: slotsOf(court) })) };
+  return {
+    date,
+    courts: courts.map((court) => ({
+      id: court.id,
+      name: court.name,
+      format: court.format,
+      slots: slotsOf(court),
+    })),
+  };
 }
 
 export async function readDayLoads({ db, clock }: Platform, id: string): Promise<DayLoad[]> {

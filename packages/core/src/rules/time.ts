@@ -14,8 +14,6 @@ export const NEPAL_OFFSET_MINUTES = 5 * 60 + 45;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-const DATE_FORMAT = "YYYY-MM-DD";
-
 export const toInstant = (time: Date | number | string): Instant => new Date(time).toISOString();
 
 export const inNepal = (instant: Instant) =>
@@ -34,7 +32,9 @@ export const hoursBetween = (from: Instant, to: Instant) =>
 export const instantAt = (date: NepalDate, hour: number): Instant =>
   toInstant(Date.parse(date) + hour * HOUR_MS - NEPAL_OFFSET_MINUTES * MINUTE_MS);
 
-export const nepalDateOf = (instant: Instant): NepalDate => inNepal(instant).format(DATE_FORMAT);
+// Most requests ask for dates and weekdays, and `format` is the slowest thing that moment does.
+export const nepalDateOf = (instant: Instant): NepalDate =>
+  plusMinutes(instant, NEPAL_OFFSET_MINUTES).slice(0, "YYYY-MM-DD".length);
 
 export const nepalHourOf = (instant: Instant) => inNepal(instant).hour();
 
@@ -44,8 +44,7 @@ export const startOfNepalHour = (instant: Instant): Instant =>
 export const plusDays = (date: NepalDate, days: number): NepalDate =>
   nepalDateOf(instantAt(date, days * 24));
 
-export const weekdayOf = (date: NepalDate) =>
-  inNepal(instantAt(date, 0)).format("ddd").toLowerCase() as Weekday;
+export const weekdayOf = (date: NepalDate) => WEEKDAYS[moment.utc(Date.parse(date)).day()]!;
 
 /** `18:30` is 18.5. */
 export const clockHours = (time: ClockTime) =>

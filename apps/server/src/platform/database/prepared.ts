@@ -1,5 +1,8 @@
-import type { Compilable, CompiledQuery } from "kysely";
+import type { CompiledQuery } from "kysely";
 import type { Db } from "./database";
+
+/** A query builder, or raw `sql`. */
+type Compilable<Row> = { compile(db: Db): CompiledQuery<Row> };
 
 /**
  * For hot queries, which take longer to build than to send. `build` runs once for each set of
@@ -13,7 +16,7 @@ export function prepared<Args extends object, Row>(build: (db: Db, args: Args) =
     const known = statements.get(shape);
     if (known) return known;
     const standIns = Object.fromEntries(names.map((name) => [name, Symbol(name)]));
-    const statement = build(db, standIns as Args).compile();
+    const statement = build(db, standIns as Args).compile(db);
     statements.set(shape, statement);
     return statement;
   }
